@@ -1,0 +1,152 @@
+import { appendToGroup } from './groups.js';
+import { DIGITS, LETTERS, listSingleEdits } from './singleEdits.js';
+import { splitTokens, startsWithDigit } from './tokenize.js';
+
+const MAXIMUM_NUMBER_TOKENS = 4;
+const MAXIMUM_AFFIX_LENGTH = 3;
+
+/** Splits the tokens of "R01B" into `{ prefix: 'r', digits: '01', value: '1', suffix: 'b' }`. */
+function parseNumber(tokens) {
+  const digitIndex = tokens.findIndex(startsWithDigit);
+  const valueIndex = digitIndex === -1 ? tokens.length : digitIndex;
+  const prefix = tokens.slice(0, valueIndex).join('');
+  const digits = tokens[valueIndex] ?? '';
+  const value = digits.replace(/^0+(?=\d)/, '');
+  const suffix = tokens.slice(valueIndex + 1).join('');
+  return { prefix, digits, value, suffix, key: prefix + value + suffix, text: tokens.join(' ') };
+}
+
+function isNumberShaped(tokens) {
+  const isAffix = (token) => startsWithDigit(token) || token.length <= MAXIMUM_AFFIX_LENGTH;
+  return (
+    tokens.length <= MAXIMUM_NUMBER_TOKENS &&
+    tokens.slice(0, 2).some(startsWithDigit) &&
+    tokens.every(isAffix)
+  );
+}
+
+/** Returns every way to read tokens as `{ departmentTokens, number }`, in either order. */
+export function listCodeReadings(tokens) {
+  const splits = [];
+  for (let length = 1; length <= Math.min(MAXIMUM_NUMBER_TOKENS, tokens.length - 1); length += 1) {
+    splits.push([tokens.slice(0, -length), tokens.slice(-length)]);
+    splits.push([tokens.slice(length), tokens.slice(0, length)]);
+  }
+  return splits
+    .filter(([, numberTokens]) => isNumberShaped(numberTokens))
+    .filter(([departmentTokens]) => !departmentTokens.some(startsWithDigit))
+    .map(([departmentTokens, numberTokens]) => ({
+      departmentTokens,
+      number: parseNumber(numberTokens),
+    }));
+}
+
+function allowsPrefix(queryNumber, number) {
+  return queryNumber.prefix === '' || queryNumber.prefix === number.prefix;
+}
+
+/** True when number adds only a prefix or a suffix to queryNumber, as "R1B" and "1BL" do to "1B". */
+function isVariant(queryNumber, number) {
+  return (
+    number.value === queryNumber.value &&
+    number.suffix.startsWith(queryNumber.suffix) &&
+    allowsPrefix(queryNumber, number)
+  );
+}
+
+function isLongerNumber(queryNumber, number) {
+  return (
+    queryNumber.suffix === '' &&
+    number.digits.startsWith(queryNumber.digits) &&
+    number.value !== queryNumber.value &&
+    allowsPrefix(queryNumber, number)
+  );
+}
+
+function rankVariant(queryNumber, number) {
+  if (number.text === queryNumber.text) return 0;
+  if (number.key === queryNumber.key) return 1;
+  return number.suffix === queryNumber.suffix ? 2 : 3;
+}
+
+/** Indexes courses by code. courses is in catalog order, which every result keeps within a rank. */
+export function createCodeSearch({ courses, getPopularity }) {
+  const numbersByText = new Map();
+  const entriesByDept = new Map();
+  const entriesByValue = new Map();
+  const entriesByCode = new Map();
+  const codeKeysByDept = new Map();
+  for (const course of courses) {
+    if (!numbersByText.has(course.number)) {
+      numbersByText.set(course.number, parseNumber(splitTokens(course.number)));
+    }
+    if (!codeKeysByDept.has(course.dept)) codeKeysByDept.set(course.dept, splitTokens(course.dept));
+    const entry = { course, number: numbersByText.get(course.number) };
+    appendToGroup(entriesByDept, course.dept, entry);
+    appendToGroup(entriesByValue, entry.number.value, entry);
+    appendToGroup(
+      entriesByCode,
+      codeKeysByDept.get(course.dept).join('') + entry.number.key,
+      entry,
+    );
+  }
+
+  function listEntries(departments) {
+    return departments.flatMap(({ dept }) => entriesByDept.get(dept));
+  }
+
+  function selectVariants(entries, queryNumber) {
+    return entries
+      .filter(({ number }) => isVariant(queryNumber, number) || number.key === queryNumber.key)
+      .sort(
+        (first, second) =>
+          rankVariant(queryNumber, first.number) - rankVariant(queryNumber, second.number),
+      )
+      .map(({ course }) => course);
+  }
+
+  function sortByPopularity(entries) {
+    return entries.toSorted(
+      (first, second) => getPopularity(second.course) - getPopularity(first.course),
+    );
+  }
+
+  return {
+    /** Returns the courses whose whole code equals tokens, whatever the spacing. */
+    findExactCourses(tokens) {
+      const key = parseNumber(tokens).key;
+      const spacedCode = tokens.join(' ');
+      const rankSpacing = ({ course, number }) =>
+        Number(`${codeKeysByDept.get(course.dept).join(' ')} ${number.text}` !== spacedCode) +
+        Number(!spacedCode.endsWith(number.text));
+      return (entriesByCode.get(key) ?? [])
+        .toSorted((first, second) => rankSpacing(first) - rankSpacing(second))
+        .map(({ course }) => course);
+    },
+
+    /** Returns the courses with that number, then those that add a prefix or suffix to it. */
+    findByNumber: (departments, number) => selectVariants(listEntries(departments), number),
+
+    /** Returns the courses whose digits continue number: "2" finds 241. */
+    findByPartialNumber: (departments, queryNumber) =>
+      listEntries(departments)
+        .filter(({ number }) => isLongerNumber(queryNumber, number))
+        .map(({ course }) => course),
+
+    /** Like findByNumber over all departments, or empty when tokens are not a course number. */
+    findByBareNumber(tokens) {
+      if (!isNumberShaped(tokens)) return [];
+      const number = parseNumber(tokens);
+      return selectVariants(sortByPopularity(entriesByValue.get(number.value) ?? []), number);
+    },
+
+    /** Returns the courses with the same digits as queryNumber, then those one edit from it. */
+    findNearNumbers(departments, queryNumber) {
+      const nearKeys = new Set(listSingleEdits(queryNumber.key, DIGITS + LETTERS));
+      const entries = listEntries(departments);
+      const sameValueEntries = entries.filter(({ number }) => number.value === queryNumber.value);
+      const nearEntries = entries.filter(({ number }) => nearKeys.has(number.key));
+      return [sameValueEntries, nearEntries].flatMap(sortByPopularity).map(({ course }) => course);
+    },
+  };
+}

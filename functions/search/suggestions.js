@@ -1,0 +1,118 @@
+import { formatCourseCode } from '@gradeline/domain/courseCodes';
+import { MAXIMUM_QUERY_LENGTH, MINIMUM_QUERY_LENGTH } from '@gradeline/domain/searchQuery';
+
+import { listCodeReadings } from './codeSearch.js';
+import { isEnglishWord } from './englishWords.js';
+import { FILLER_WORDS, NUMERALS } from './lexicon.js';
+import { LETTERS, listSingleEdits } from './singleEdits.js';
+import { normalizeText, splitTokens } from './tokenize.js';
+
+const MAXIMUM_SUGGESTIONS = 3;
+const MAXIMUM_CANDIDATES = 8;
+const MAXIMUM_MISSPELLED_WORDS = 2;
+const MINIMUM_CORRECTED_LENGTH = 3;
+
+function correctDepartment(tokens, { departmentIndex }) {
+  const key = tokens.join('');
+  if (key.length < MINIMUM_CORRECTED_LENGTH) return [];
+  return listSingleEdits(key, LETTERS)
+    .filter(departmentIndex.isDepartmentKey)
+    .flatMap((edit) => departmentIndex.findByCodeOrName([edit]));
+}
+
+/** Returns the codes of courses with a near number, or with that number in a near department. */
+function listCodeCandidates(tokens, indexes) {
+  const { departmentIndex, codeSearch, getPopularity } = indexes;
+  const courses = listCodeReadings(tokens).flatMap(({ departmentTokens, number }) => {
+    const departments = departmentIndex.findDepartments(departmentTokens);
+    const relatedDepartments = [
+      ...departmentIndex.findByName(departmentTokens),
+      ...departmentIndex.guessDepartments(departmentTokens),
+    ];
+    const nearDepartments =
+      departments.length === 0 ? correctDepartment(departmentTokens, indexes) : [];
+    return [
+      ...codeSearch.findByNumber(relatedDepartments, number),
+      ...codeSearch.findNearNumbers(departments, number),
+      ...codeSearch
+        .findByNumber(nearDepartments, number)
+        .sort((first, second) => getPopularity(second) - getPopularity(first)),
+    ];
+  });
+  return courses.map(formatCourseCode);
+}
+
+function listDepartmentCandidates(tokens, indexes) {
+  const { departmentIndex, vocabulary } = indexes;
+  const isMisspelled = !tokens.every(vocabulary.isKnownWord);
+  return [
+    ...(isMisspelled ? correctDepartment(tokens, indexes) : []),
+    ...(tokens.length === 1 ? departmentIndex.guessDepartments(tokens) : []),
+  ].map(({ dept }) => dept);
+}
+
+function replaceWord(text, word, replacement) {
+  return text.replace(/\p{L}+/gu, (match) => (match === word ? replacement : match));
+}
+
+/** Returns the query with its unknown words corrected or, if it has none, with one word changed. */
+function listSpellingCandidates(query, { vocabulary }) {
+  const text = normalizeText(query);
+  const words = [...new Set(text.match(/\p{L}+/gu))].filter(
+    (word) =>
+      word.length >= MINIMUM_CORRECTED_LENGTH && !FILLER_WORDS.has(word) && !NUMERALS.has(word),
+  );
+  const unknownWords = words.filter((word) => !vocabulary.isKnownWord(word));
+  const unmatchedWords = unknownWords.filter(
+    (word) => vocabulary.findSimilarWords(word).size === 0,
+  );
+  if (unmatchedWords.length > MAXIMUM_MISSPELLED_WORDS) return [];
+
+  const correctWord = (candidate, word) =>
+    vocabulary.listCorrections(word).map((correction) => replaceWord(candidate, word, correction));
+  const fullCorrections = unmatchedWords.reduce(
+    (candidates, word) =>
+      candidates.slice(0, MAXIMUM_SUGGESTIONS).flatMap((candidate) => correctWord(candidate, word)),
+    unmatchedWords.length > 0 ? [text] : [],
+  );
+  if (fullCorrections.length > 0) return fullCorrections;
+
+  // A typo can also spell an English word or another title's abbreviation.
+  const suspectWords = [
+    ...words.filter((word) => !vocabulary.hasWord(word)),
+    ...words.filter((word) => vocabulary.hasWord(word) && !isEnglishWord(word)),
+  ];
+  return suspectWords.slice(0, MAXIMUM_MISSPELLED_WORDS).flatMap((word) => correctWord(text, word));
+}
+
+function hasLegalLength(query) {
+  return query.length >= MINIMUM_QUERY_LENGTH && query.length <= MAXIMUM_QUERY_LENGTH;
+}
+
+/** Returns up to three queries near query. findCourses confirms that each one has results. */
+export function listSuggestions(query, { findCourses, ...indexes }) {
+  const tokens = splitTokens(query);
+  const verifyCandidates = (candidates) =>
+    [...new Set(candidates)]
+      .filter(hasLegalLength)
+      .slice(0, MAXIMUM_CANDIDATES)
+      .map((text) => ({ text, ...findCourses(text) }))
+      .filter(({ courses }) => courses.length > 0);
+
+  const spellings = verifyCandidates(listSpellingCandidates(query, indexes)).sort(
+    (first, second) => second.score - first.score,
+  );
+  const codes = verifyCandidates(
+    [...listCodeCandidates(tokens, indexes), ...listDepartmentCandidates(tokens, indexes)].slice(
+      0,
+      MAXIMUM_SUGGESTIONS,
+    ),
+  );
+
+  // Two suggestions that lead to the same first course would waste the list's room.
+  const suggestionsByCourse = new Map();
+  for (const { text, courses } of [...spellings, ...codes]) {
+    if (!suggestionsByCourse.has(courses[0])) suggestionsByCourse.set(courses[0], text);
+  }
+  return [...suggestionsByCourse.values()].slice(0, MAXIMUM_SUGGESTIONS);
+}

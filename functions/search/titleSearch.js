@@ -1,0 +1,87 @@
+import { listRewrites } from './queryRewrites.js';
+import { alignTitle } from './titleAlignment.js';
+import { createTitleIndex, isSubjectWord } from './titleIndex.js';
+import { splitWords, startsWithDigit } from './tokenize.js';
+
+const COVERAGE_WEIGHT = 0.3;
+const POPULARITY_WEIGHT = 0.07;
+const EXACT_TITLE_BONUS = 1;
+
+// A guess at an abbreviation needs support from other query words or from the rest of the title.
+const MINIMUM_SUPPORT = 0.9;
+const SUPPORT_PER_EXTRA_WORD = 0.06;
+const COVERAGE_SUPPORT = 0.14;
+// A match this much less certain than the best one is padding.
+const MAXIMUM_CONFIDENCE_GAP = 0.17;
+
+function hasSupport({ confidence, coverage }, wordCount) {
+  const support =
+    confidence + SUPPORT_PER_EXTRA_WORD * (wordCount - 1) + COVERAGE_SUPPORT * coverage;
+  return support >= MINIMUM_SUPPORT;
+}
+
+export function createTitleSearch({ courses, departmentIndex, getPopularity }) {
+  const { titlesByWord, vocabulary } = createTitleIndex(courses);
+
+  function countTitles({ similarWords }) {
+    let titleCount = 0;
+    for (const word of similarWords.keys()) titleCount += titlesByWord.get(word).length;
+    return titleCount;
+  }
+
+  /** Returns the titles with the rarest of the words that every match must contain. */
+  function listCandidateTitles(queryWords) {
+    const requiredWords = queryWords.filter(
+      ({ text, mayBeTruncated }) =>
+        isSubjectWord(text) && !startsWithDigit(text) && !mayBeTruncated,
+    );
+    const [rarestWord] = (requiredWords.length > 0 ? requiredWords : queryWords).toSorted(
+      (first, second) => countTitles(first) - countTitles(second),
+    );
+    return new Set([...rarestWord.similarWords.keys()].flatMap((word) => titlesByWord.get(word)));
+  }
+
+  function matchRewrite({ words, factor, depts }, queryText) {
+    const queryWords = words.map((text, index) => ({
+      text,
+      similarWords: vocabulary.findSimilarWords(text),
+      mayBeTruncated: index >= 3 && index === words.length - 1 && vocabulary.isKnownWord(text),
+    }));
+    const subjectWordCount = words.filter(isSubjectWord).length;
+    const matches = [];
+    for (const title of listCandidateTitles(queryWords)) {
+      for (const alignment of alignTitle(queryWords, title)) {
+        const { course, coverage } = alignment;
+        if (depts?.has(course.dept) === false) continue;
+        if (!hasSupport(alignment, Math.max(1, subjectWordCount))) continue;
+        const confidence = factor * alignment.confidence;
+        const score =
+          confidence +
+          COVERAGE_WEIGHT * coverage +
+          POPULARITY_WEIGHT * getPopularity(course) +
+          (title.text === queryText ? EXACT_TITLE_BONUS : 0);
+        matches.push({ course, confidence, coverage, score });
+      }
+    }
+    return matches;
+  }
+
+  /** Returns `{ course, confidence, coverage, score }` for each matching course, best first. */
+  function matchTitles(query) {
+    if (titlesByWord.size === 0) return [];
+    const words = splitWords(query);
+    const matches = listRewrites(words, { vocabulary, departmentIndex })
+      .flatMap((rewrite) => matchRewrite(rewrite, words.join(' ')))
+      .sort((first, second) => second.score - first.score);
+    const bestConfidence = matches.reduce((best, match) => Math.max(best, match.confidence), 0);
+    const matchesByCourse = new Map();
+    for (const match of matches) {
+      const isPadding = match.confidence < bestConfidence - MAXIMUM_CONFIDENCE_GAP;
+      if (!isPadding && !matchesByCourse.has(match.course))
+        matchesByCourse.set(match.course, match);
+    }
+    return [...matchesByCourse.values()];
+  }
+
+  return { matchTitles, vocabulary };
+}
