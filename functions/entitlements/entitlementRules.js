@@ -1,8 +1,8 @@
 import { DAY_MS } from '@gradeline/domain/quota';
 
 const RECHECK_INTERVAL_MS = DAY_MS;
-export const RETRY_INTERVAL_MS = 5 * 60 * 1000;
-export const OUTAGE_GRACE_MS = DAY_MS;
+const RETRY_INTERVAL_MS = 5 * 60 * 1000;
+const OUTAGE_GRACE_MS = DAY_MS;
 
 /** Returns the entitlement, with times in ms, for a purchase that the store reported at checkedAt. */
 export function createEntitlement({ installId, receipt, purchase, checkedAt }) {
