@@ -1,0 +1,49 @@
+/** Returns a Map from getKey(item) to the items with that key, in input order. */
+export function groupBy(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export function sumBy(items, getValue) {
+  let total = 0;
+  for (const item of items) total += getValue(item);
+  return total;
+}
+
+/** Returns the first item with the highest getScore(item), or undefined when there are none. */
+export function maxBy(items, getScore) {
+  let bestItem;
+  let bestScore = -Infinity;
+  for (const item of items) {
+    const score = getScore(item);
+    if (score > bestScore) {
+      bestItem = item;
+      bestScore = score;
+    }
+  }
+  return bestItem;
+}
+
+/** Caches the results of a one-argument function. A call that throws is not cached. */
+export function memoize(compute) {
+  const cache = new Map();
+  return (argument) => {
+    let result = cache.get(argument);
+    if (result === undefined) {
+      result = compute(argument);
+      cache.set(argument, result);
+    }
+    return result;
+  };
+}
+
+/** Comparator by code unit, so the order does not depend on the machine's locale. */
+export function compareStrings(first, second) {
+  return Number(first > second) - Number(first < second);
+}

@@ -1,0 +1,85 @@
+import { formatCourseCode } from '@gradeline/domain/courseCodes';
+
+import { countStudents, getCourseKey } from '../sections.js';
+
+// Two separate classes rarely match in every count when they are this large and this varied.
+const MINIMUM_REPEAT_STUDENT_COUNT = 10;
+const MINIMUM_REPEAT_NONZERO_COUNT = 2;
+
+function isDistinctive({ section, symbolCounts }) {
+  return (
+    countStudents(section) >= MINIMUM_REPEAT_STUDENT_COUNT &&
+    symbolCounts.filter((count) => count > 0).length >= MINIMUM_REPEAT_NONZERO_COUNT
+  );
+}
+
+function describeSection({ section, sectionId }) {
+  const sectionName = sectionId === '' ? '' : ` section ${sectionId}`;
+  return `${formatCourseCode(section)}${sectionName} of ${section.termLabel}`;
+}
+
+/** Collects sections across files. A repeated section counts once, for its first instructor. */
+export class SectionCollector {
+  sections = [];
+  repeatedRowCount = 0;
+  /** Rows that look like repeats but have no section id, and were counted as separate classes. */
+  identicalRowCount = 0;
+  #deduplicateIdenticalRows;
+  #firstRowsByTerm = new Map();
+
+  constructor({ deduplicateIdenticalRows }) {
+    this.#deduplicateIdenticalRows = deduplicateIdenticalRows;
+  }
+
+  /** The terms of all rows, including terms whose rows are all masked. */
+  get termLabels() {
+    return [...this.#firstRowsByTerm.keys()];
+  }
+
+  addRow(row, tableName, reportProblem) {
+    const { section, sectionId, rowNumber } = row;
+    if (!this.#firstRowsByTerm.has(section.termLabel)) {
+      this.#firstRowsByTerm.set(section.termLabel, new Map());
+    }
+    if (row.isMasked) return;
+
+    const firstRows = this.#firstRowsByTerm.get(section.termLabel);
+    const key = `${getCourseKey(section)}\t${sectionId}`;
+    const signature = row.symbolCounts.join();
+    const firstRow = firstRows.get(key);
+    if (!firstRow) {
+      firstRows.set(key, { tableName, rowNumber, signature, laterSignatures: null });
+      this.sections.push(section);
+    } else if (firstRow.tableName !== tableName) {
+      reportProblem(
+        rowNumber,
+        `${describeSection(row)} is also in ${firstRow.tableName} row ${firstRow.rowNumber}. ` +
+          'Keep one copy of each term in the records directory.',
+      );
+    } else if (sectionId === '') {
+      this.#addRowWithoutId(row, signature, firstRow);
+    } else if (signature === firstRow.signature) {
+      this.repeatedRowCount += row.sourceRowCount;
+    } else {
+      reportProblem(
+        rowNumber,
+        `${describeSection(row)} has different counts in row ${firstRow.rowNumber}. Correct the ` +
+          'row or, if different classes share this id, add the column to "ignoredColumns".',
+      );
+    }
+  }
+
+  #addRowWithoutId(row, signature, firstRow) {
+    firstRow.laterSignatures ??= new Set();
+    const isIdentical = signature === firstRow.signature || firstRow.laterSignatures.has(signature);
+    firstRow.laterSignatures.add(signature);
+    if (isIdentical && isDistinctive(row)) {
+      if (this.#deduplicateIdenticalRows) {
+        this.repeatedRowCount += row.sourceRowCount;
+        return;
+      }
+      this.identicalRowCount += row.sourceRowCount;
+    }
+    this.sections.push(row.section);
+  }
+}
