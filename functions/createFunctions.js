@@ -7,8 +7,8 @@ import { requestDeletion } from './callables/requestDeletion.js';
 import { searchCourses } from './callables/searchCourses.js';
 import { syncEntitlement } from './callables/syncEntitlement.js';
 
-// The app gives up after 10 s. The rest is left for a cold start, the commit and the response.
-const DEFAULT_DEADLINE_MS = 7_000;
+// The app gives up after 10 s. The rest is left for the commit and the network.
+const DEFAULT_DEADLINE_MS = 8_000;
 
 /**
  * Returns the four callable functions. Each handler receives the resolved options as its context.

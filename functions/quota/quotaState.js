@@ -11,7 +11,9 @@ export async function readQuotaState(context, transaction, installId) {
   const { install, entitlement } = await readInstallRecords(context, transaction, installId);
   const installIds = await readLinkedInstallIds(context, transaction, install);
   const now = context.getNow();
-  const usageRows = await readUsageRows(context, transaction, installIds, now);
+  // No search of these installs can commit while the transaction holds their documents, so the rows
+  // need no lock of their own. The emulator would lock the whole collection and stall other installs.
+  const usageRows = await readUsageRows(context, installIds, now);
   return { install, entitlement, usageRows, now };
 }
 

@@ -29,11 +29,11 @@ export function createUsageDocument(search, searchedAt) {
 }
 
 /** Returns [{ searchedAt (ms), requestHash }] for the searches of installIds that count at now. */
-export async function readUsageRows(context, transaction, installIds, now) {
+export async function readUsageRows(context, installIds, now) {
   const query = getUsageCollection(context)
     .where('installId', 'in', installIds)
     .where('searchedAt', '>', new Date(calculateWindowStart(now)));
-  return (await transaction.get(query)).docs.map((snapshot) => ({
+  return (await query.get()).docs.map((snapshot) => ({
     searchedAt: snapshot.get('searchedAt').toMillis(),
     requestHash: snapshot.get('requestHash'),
   }));
