@@ -16,6 +16,12 @@ export default {
       testPathIgnorePatterns: ['/node_modules/', '\\.emulator\\.test\\.js$'],
     },
     { ...nodeProject, displayName: 'emulator', testMatch: ['<rootDir>/**/*.emulator.test.js'] },
-    { ...nodeProject, displayName: 'e2e', testMatch: ['<rootDir>/e2e/**/*.test.js'] },
+    {
+      ...nodeProject,
+      displayName: 'e2e',
+      testMatch: ['<rootDir>/e2e/**/*.test.js'],
+      globalSetup: '<rootDir>/e2e/support/globalSetup.js',
+      globalTeardown: '<rootDir>/e2e/support/globalTeardown.js',
+    },
   ],
 };

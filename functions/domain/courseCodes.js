@@ -13,7 +13,7 @@ export function parseCourseNumber(number) {
   return { prefix, value: digits === '' ? null : Number(digits), suffix };
 }
 
-function compareStrings(first, second) {
+export function compareStrings(first, second) {
   return Number(first > second) - Number(first < second);
 }
 

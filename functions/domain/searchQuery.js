@@ -5,3 +5,7 @@ export const MAXIMUM_QUERY_LENGTH = 100;
 export function collapseWhitespace(query) {
   return query.trim().replace(/\s+/g, ' ');
 }
+
+export function isSendableQuery(query) {
+  return query.length >= MINIMUM_QUERY_LENGTH && query.length <= MAXIMUM_QUERY_LENGTH;
+}

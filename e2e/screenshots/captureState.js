@@ -1,0 +1,38 @@
+import path from 'node:path';
+
+import { lightTheme } from '../../src/theme/themes.js';
+import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from '../support/browser.js';
+
+import { enlargeText, listControlDefects } from './pageAudit.js';
+
+const TRANSITION_DELAY_MS = 450;
+const RENDER_DELAY_MS = 120;
+
+/**
+ * Writes `<stateName>.<width>.<light|dark>.png` at both phone sizes and `<stateName>.large-text.png`.
+ * Resolves to the control defects of the state.
+ */
+export async function captureState(page, stateName, outputDirectory) {
+  async function writeScreenshot(variantName) {
+    await page.waitForTimeout(RENDER_DELAY_MS);
+    await page.screenshot({ path: path.join(outputDirectory, `${stateName}.${variantName}.png`) });
+  }
+
+  await page.mouse.move(0, 0);
+  await page.waitForTimeout(TRANSITION_DELAY_MS);
+  const defects = new Set();
+  for (const viewport of [SMALL_PHONE_VIEWPORT, PHONE_VIEWPORT]) {
+    await page.setViewportSize(viewport);
+    for (const colorScheme of ['dark', 'light']) {
+      await page.emulateMedia({ colorScheme });
+      await writeScreenshot(`${viewport.width}.${colorScheme}`);
+    }
+    const viewportDefects = await page.evaluate(listControlDefects, lightTheme.sizes.touchTarget);
+    viewportDefects.forEach((defect) => defects.add(`${stateName}: ${defect}`));
+  }
+
+  const restoreText = await page.evaluateHandle(enlargeText);
+  await writeScreenshot('large-text');
+  await restoreText.evaluate((restore) => restore());
+  return [...defects];
+}

@@ -1,0 +1,5 @@
+import { startAppServer } from './appServer.js';
+
+export default async function setUpAppServer() {
+  globalThis.stopAppServer = await startAppServer();
+}

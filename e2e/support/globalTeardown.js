@@ -1,0 +1,3 @@
+export default async function tearDownAppServer() {
+  await globalThis.stopAppServer();
+}

@@ -1,0 +1,27 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import * as SecureStore from 'expo-secure-store';
+import { initializeApp } from 'firebase/app';
+import { getFirestore } from 'firebase/firestore/lite';
+import { getFunctions } from 'firebase/functions';
+
+import { App } from './src/App.js';
+import { createAppServices } from './src/services/createAppServices.js';
+import { createFirebaseTransport } from './src/services/firebaseTransport.js';
+import { shareText } from './src/services/shareText.js';
+
+// app.config.js fails the build when a value of extra.firebase is missing.
+const firebaseApp = initializeApp(Constants.expoConfig.extra.firebase);
+
+const services = createAppServices({
+  transport: createFirebaseTransport({
+    firestore: getFirestore(firebaseApp),
+    functions: getFunctions(firebaseApp),
+  }),
+  secureStore: SecureStore,
+  share: shareText,
+});
+
+registerRootComponent(function Root() {
+  return <App services={services} />;
+});

@@ -1,0 +1,90 @@
+import { formatCourseCode } from '@gradeline/domain/courseCodes';
+import { formatCount, formatPercentage } from '@gradeline/domain/formatting';
+import { isCourseDormant } from '@gradeline/domain/searchResults';
+import { UNSUPPORTED_FIGURE_TEXT, getSupportedARate } from '@gradeline/domain/supportedFigures';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { useSchool } from '../../navigation/SchoolContext.js';
+import { createStylesHook, useTheme } from '../../theme/useTheme.js';
+import { StackedBar } from '../charts/StackedBar.js';
+import { AppText, Caption } from '../common/AppText.js';
+import { Icon } from '../common/Icon.js';
+import { Tag } from '../common/Tag.js';
+import { Touchable } from '../common/Touchable.js';
+
+function describeGradedCount({ hasTooFewGraded, totalGraded }) {
+  if (hasTooFewGraded) return 'Too few students to show';
+  return totalGraded === 0 ? 'No letter grades' : `${formatCount(totalGraded)}\u00a0graded`;
+}
+
+/** A search result or listed course. `onPress` receives the course. */
+export const CourseRow = memo(function CourseRow({ course, onPress }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const school = useSchool();
+  const code = formatCourseCode(course);
+  const aRate = getSupportedARate(course);
+  const details = [
+    course.hasVaryingTopics ? 'Topics vary' : course.title,
+    describeGradedCount(course),
+  ].filter(Boolean);
+  const lastTaughtText = isCourseDormant(course, school) && `Last taught ${course.lastTerm}`;
+  const aRateText = aRate === null ? UNSUPPORTED_FIGURE_TEXT : formatPercentage(aRate);
+  const label = [code, ...details, `A rate ${aRateText}`, lastTaughtText, course.isSaved && 'saved']
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <Touchable aria-label={label} onPress={() => onPress(course)}>
+      <View style={styles.row}>
+        <View style={styles.columns}>
+          <View style={styles.description}>
+            <View style={styles.codeLine}>
+              <AppText variant="bodyStrong" style={styles.code}>
+                {code}
+              </AppText>
+              {course.isSaved && (
+                <Icon name="bookmarkFilled" size={15} color={colors.secondaryText} />
+              )}
+              {lastTaughtText && <Tag label={lastTaughtText} tone="warning" />}
+            </View>
+            <Caption>{details.join(' · ')}</Caption>
+          </View>
+          <View style={styles.figure}>
+            {aRate === null ? (
+              <Caption variant="small" style={styles.unsupportedFigure}>
+                {aRateText}
+              </Caption>
+            ) : (
+              <AppText variant="heading">{aRateText}</AppText>
+            )}
+            <Caption>A rate</Caption>
+          </View>
+        </View>
+        {aRate !== null && <StackedBar counts={course} />}
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = createStylesHook(({ spacing, typography }) => ({
+  row: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm + 2,
+    paddingBottom: spacing.md,
+  },
+  columns: { flexDirection: 'row', gap: spacing.md },
+  description: { flex: 1 },
+  codeLine: {
+    minHeight: typography.heading.lineHeight,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  code: { flexShrink: 1 },
+  figure: { maxWidth: '40%', alignItems: 'flex-end' },
+  unsupportedFigure: { maxWidth: '100%', textAlign: 'right', marginTop: spacing.sm },
+}));

@@ -1,0 +1,47 @@
+import { FREE_SEARCH_LIMIT } from '@gradeline/domain/quota';
+import { View } from 'react-native';
+
+import { useQuotaSummary } from '../../hooks/useQuotaSummary.js';
+import { useIsPro } from '../../stores/accountStore.js';
+import { createStylesHook } from '../../theme/useTheme.js';
+import { Caption } from '../common/AppText.js';
+import { Tag } from '../common/Tag.js';
+
+/** The free searches left, or the Pro badge. */
+export function QuotaLine() {
+  const styles = useStyles();
+  const isPro = useIsPro();
+  const { remainingCount, remainingText, resetDateText } = useQuotaSummary();
+
+  if (isPro) {
+    return (
+      <View style={styles.line}>
+        <Tag label="Pro" tone="accent" />
+        <Caption style={styles.text}>Unlimited searches</Caption>
+      </View>
+    );
+  }
+  return (
+    <View style={styles.line}>
+      <View style={styles.meter} aria-hidden>
+        {Array.from({ length: FREE_SEARCH_LIMIT }, (_, index) => (
+          <View
+            key={index}
+            style={[styles.segment, index < remainingCount && styles.remainingSegment]}
+          />
+        ))}
+      </View>
+      <Caption style={styles.text}>
+        {resetDateText ? `${remainingText}, next resets ${resetDateText}` : remainingText}
+      </Caption>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, radii, spacing }) => ({
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
+  meter: { flexDirection: 'row', gap: spacing.xs },
+  segment: { width: 15, height: 6, borderRadius: radii.full, backgroundColor: colors.border },
+  remainingSegment: { backgroundColor: colors.accent },
+}));

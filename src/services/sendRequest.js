@@ -1,0 +1,34 @@
+import { checkIsOffline } from './connectivity.js';
+
+export const REQUEST_TIMEOUT_MS = 10_000;
+
+/** `code` is the Firebase error code without its "functions/" prefix, or null. */
+export class BackendError extends Error {
+  constructor({ operationName, isOffline, cause }) {
+    super(`${operationName} failed: ${cause?.message ?? 'the device is offline'}`, { cause });
+    this.name = 'BackendError';
+    this.isOffline = isOffline;
+    this.code = typeof cause?.code === 'string' ? cause.code.replace('functions/', '') : null;
+  }
+}
+
+/** Runs `request` with a timeout. Every failure rejects with a BackendError. */
+export async function sendRequest(operationName, request) {
+  if (await checkIsOffline()) throw new BackendError({ operationName, isOffline: true });
+
+  let timeoutId;
+  const timeout = new Promise((_, reject) => {
+    timeoutId = setTimeout(
+      () => reject(new Error(`no response within ${REQUEST_TIMEOUT_MS} ms`)),
+      REQUEST_TIMEOUT_MS,
+    );
+  });
+  try {
+    return await Promise.race([request(), timeout]);
+  } catch (cause) {
+    // Firebase reports a lost connection and a server exception with the same code.
+    throw new BackendError({ operationName, isOffline: await checkIsOffline(), cause });
+  } finally {
+    clearTimeout(timeoutId);
+  }
+}

@@ -1,0 +1,17 @@
+const listeners = new Set();
+let state = { isConnected: true };
+
+export const mockNetInfo = {
+  configure() {},
+  fetch: async () => state,
+  addEventListener(listener) {
+    listeners.add(listener);
+    listener(state);
+    return () => listeners.delete(listener);
+  },
+};
+
+export function setMockConnection(isConnected) {
+  state = { isConnected };
+  listeners.forEach((listener) => listener(state));
+}
