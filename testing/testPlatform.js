@@ -1,3 +1,5 @@
+import { createFakeBilling } from '../dev/fakeBilling.js';
+
 import { createCourse, createDepartment, createSchool } from './fixtures.js';
 
 export const FREE_STATUS = {
@@ -47,6 +49,7 @@ export function createTestPlatform({
       listDocuments: jest.fn(async (collectionName) => [...documents[collectionName].values()]),
       callFunction: (functionName, data) => functions[functionName](data),
     },
+    billing: createFakeBilling(),
     secureStore: {
       getItemAsync: async (key) => secrets.get(key) ?? null,
       setItemAsync: async (key, value) => secrets.set(key, value),

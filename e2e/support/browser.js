@@ -37,6 +37,7 @@ export async function installApp(browser, contextOptions = {}) {
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   // A development server would otherwise reload the page whenever a source file changes.
   await context.routeWebSocket(/./, () => {});
+  await context.addInitScript(() => (globalThis.isDevControlHidden ??= true));
   const page = await context.newPage();
   await page.goto(process.env.GRADELINE_APP_URL);
   return page;

@@ -1,2 +1,12 @@
+import { DataSourcesScreen } from '../screens/DataSourcesScreen.js';
+import { LegalScreen } from '../screens/LegalScreen.js';
+import { SettingsScreen } from '../screens/SettingsScreen.js';
+import { UpgradeScreen } from '../screens/UpgradeScreen.js';
+
 /** Screens for the subscription and settings, by route name. */
-export const ACCOUNT_ROUTES = {};
+export const ACCOUNT_ROUTES = {
+  Upgrade: UpgradeScreen,
+  Settings: SettingsScreen,
+  DataSources: DataSourcesScreen,
+  Legal: LegalScreen,
+};

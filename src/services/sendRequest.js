@@ -1,4 +1,5 @@
 import { checkIsOffline } from './connectivity.js';
+import { withTimeout } from './withTimeout.js';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 
@@ -16,19 +17,10 @@ export class BackendError extends Error {
 export async function sendRequest(operationName, request) {
   if (await checkIsOffline()) throw new BackendError({ operationName, isOffline: true });
 
-  let timeoutId;
-  const timeout = new Promise((_, reject) => {
-    timeoutId = setTimeout(
-      () => reject(new Error(`no response within ${REQUEST_TIMEOUT_MS} ms`)),
-      REQUEST_TIMEOUT_MS,
-    );
-  });
   try {
-    return await Promise.race([request(), timeout]);
+    return await withTimeout(request(), REQUEST_TIMEOUT_MS);
   } catch (cause) {
     // Firebase reports a lost connection and a server exception with the same code.
     throw new BackendError({ operationName, isOffline: await checkIsOffline(), cause });
-  } finally {
-    clearTimeout(timeoutId);
   }
 }
