@@ -1,5 +1,7 @@
+import SearchableMap from 'minisearch/SearchableMap';
+
 import { appendToGroup } from './groups.js';
-import { DIGITS, LETTERS, listSingleEdits } from './singleEdits.js';
+import { findNearKeys } from './nearStrings.js';
 import { splitTokens, startsWithDigit } from './tokenize.js';
 
 const MAXIMUM_NUMBER_TOKENS = 4;
@@ -41,6 +43,14 @@ export function listCodeReadings(tokens) {
     }));
 }
 
+/** Returns tokens with a leading number moved to the end: "4b bio" gives "bio 4b". */
+function listRotations(tokens) {
+  return tokens
+    .map((_, length) => length)
+    .filter((length) => isNumberShaped(tokens.slice(0, length)))
+    .map((length) => [...tokens.slice(length), ...tokens.slice(0, length)]);
+}
+
 function allowsPrefix(queryNumber, number) {
   return queryNumber.prefix === '' || queryNumber.prefix === number.prefix;
 }
@@ -75,24 +85,22 @@ export function createCodeSearch({ courses, getPopularity }) {
   const entriesByDept = new Map();
   const entriesByValue = new Map();
   const entriesByCode = new Map();
-  const codeKeysByDept = new Map();
+  const tokensByDept = new Map();
   for (const course of courses) {
     if (!numbersByText.has(course.number)) {
       numbersByText.set(course.number, parseNumber(splitTokens(course.number)));
     }
-    if (!codeKeysByDept.has(course.dept)) codeKeysByDept.set(course.dept, splitTokens(course.dept));
+    if (!tokensByDept.has(course.dept)) tokensByDept.set(course.dept, splitTokens(course.dept));
     const entry = { course, number: numbersByText.get(course.number) };
     appendToGroup(entriesByDept, course.dept, entry);
     appendToGroup(entriesByValue, entry.number.value, entry);
-    appendToGroup(
-      entriesByCode,
-      codeKeysByDept.get(course.dept).join('') + entry.number.key,
-      entry,
-    );
+    appendToGroup(entriesByCode, tokensByDept.get(course.dept).join('') + entry.number.key, entry);
   }
 
+  const numberTree = SearchableMap.from([...numbersByText.values()].map(({ key }) => [key, true]));
+
   function listEntries(departments) {
-    return departments.flatMap(({ dept }) => entriesByDept.get(dept));
+    return [].concat(...departments.map(({ dept }) => entriesByDept.get(dept)));
   }
 
   function selectVariants(entries, queryNumber) {
@@ -105,6 +113,18 @@ export function createCodeSearch({ courses, getPopularity }) {
       .map(({ course }) => course);
   }
 
+  // Codes can differ only in spacing (ED S and EDS) or leading zeros. The one as typed ranks first.
+  function findByWholeCode(tokens) {
+    const { key } = parseNumber(tokens);
+    const spacedCode = tokens.join(' ');
+    const rankSpacing = ({ course, number }) =>
+      Number(`${tokensByDept.get(course.dept).join(' ')} ${number.text}` !== spacedCode) +
+      Number(!spacedCode.endsWith(number.text));
+    return (entriesByCode.get(key) ?? [])
+      .toSorted((first, second) => rankSpacing(first) - rankSpacing(second))
+      .map(({ course }) => course);
+  }
+
   function sortByPopularity(entries) {
     return entries.toSorted(
       (first, second) => getPopularity(second.course) - getPopularity(first.course),
@@ -112,17 +132,8 @@ export function createCodeSearch({ courses, getPopularity }) {
   }
 
   return {
-    /** Returns the courses whose whole code equals tokens, whatever the spacing. */
-    findExactCourses(tokens) {
-      const key = parseNumber(tokens).key;
-      const spacedCode = tokens.join(' ');
-      const rankSpacing = ({ course, number }) =>
-        Number(`${codeKeysByDept.get(course.dept).join(' ')} ${number.text}` !== spacedCode) +
-        Number(!spacedCode.endsWith(number.text));
-      return (entriesByCode.get(key) ?? [])
-        .toSorted((first, second) => rankSpacing(first) - rankSpacing(second))
-        .map(({ course }) => course);
-    },
+    /** Returns the courses whose whole code equals tokens, whatever the spacing and order. */
+    findExactCourses: (tokens) => [tokens, ...listRotations(tokens)].flatMap(findByWholeCode),
 
     /** Returns the courses with that number, then those that add a prefix or suffix to it. */
     findByNumber: (departments, number) => selectVariants(listEntries(departments), number),
@@ -142,7 +153,7 @@ export function createCodeSearch({ courses, getPopularity }) {
 
     /** Returns the courses with the same digits as queryNumber, then those one edit from it. */
     findNearNumbers(departments, queryNumber) {
-      const nearKeys = new Set(listSingleEdits(queryNumber.key, DIGITS + LETTERS));
+      const nearKeys = new Set(findNearKeys(numberTree, queryNumber.key));
       const entries = listEntries(departments);
       const sameValueEntries = entries.filter(({ number }) => number.value === queryNumber.value);
       const nearEntries = entries.filter(({ number }) => nearKeys.has(number.key));

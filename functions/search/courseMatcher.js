@@ -28,6 +28,11 @@ function getCourses(matches) {
   return matches.map((match) => match.course);
 }
 
+/** "math 140" does not mean ECON 140, even if its title is "Math for Economists". */
+function hasReadingNumber(course, readings) {
+  return readings.some(({ number }) => course.number.toLowerCase().endsWith(number.key));
+}
+
 /** True when most title matches lie in departments, which confirms a guess at their name. */
 function isConfirmedByTitles(departments, matches) {
   const isInside = ({ course }) => departments.some(({ dept }) => dept === course.dept);
@@ -71,8 +76,12 @@ export function createCourseMatcher({ departments, courses }) {
     const partialCourses = findNumbers(readings, codeSearch.findByPartialNumber);
     const hasCodeMatch = numberCourses.length + partialCourses.length > 0;
     const mayBeSequence = readings.some(({ number }) => isSequenceNumber(number.key));
-    const titleMatches = (mayBeSequence || !hasCodeMatch ? matchTitles(query) : []).filter(
-      ({ coverage }) => !hasCodeMatch || coverage >= MINIMUM_SEQUENCE_COVERAGE,
+    if (hasCodeMatch && !mayBeSequence) return createOutcome([...numberCourses, ...partialCourses]);
+
+    const titleMatches = matchTitles(query).filter(({ course, coverage }) =>
+      hasCodeMatch
+        ? coverage >= MINIMUM_SEQUENCE_COVERAGE
+        : mayBeSequence || !hasReadingNumber(course, readings),
     );
     return createOutcome([...numberCourses, ...getCourses(titleMatches), ...partialCourses]);
   }
@@ -83,7 +92,10 @@ export function createCourseMatcher({ departments, courses }) {
       const readings = readCodes(tokens, departmentIndex.guessDepartments);
       return createOutcome(findNumbers(readings, codeSearch.findByNumber));
     }
-    const guessedDepartments = tokens.length === 1 ? departmentIndex.guessDepartments(tokens) : [];
+    // "nutrition" may name NUTR, but "computer" is only part of the name "Computer Science".
+    const guessedDepartments = (
+      tokens.length === 1 ? departmentIndex.guessDepartments(tokens) : []
+    ).filter(({ nameWords }) => nameWords.length <= 1);
     return isConfirmedByTitles(guessedDepartments, matches)
       ? createListing(guessedDepartments)
       : createOutcome(getCourses(matches), { score: matches[0].score });

@@ -1,7 +1,10 @@
+import SearchableMap from 'minisearch/SearchableMap';
+
 import { isEnglishWord } from './englishWords.js';
 import { appendToGroup } from './groups.js';
-import { SLANG_GROUPS } from './lexicon.js';
-import { createNameKey, findSubject } from './subjects.js';
+import { FILLER_WORDS, SLANG_GROUPS } from './lexicon.js';
+import { findNearKeys } from './nearStrings.js';
+import { createNameKey, findSubject, SUBJECT_KEYS } from './subjects.js';
 import { removeFillerWords, splitTokens } from './tokenize.js';
 import {
   analyzeWord,
@@ -16,6 +19,15 @@ const MINIMUM_FREE_CODE_LENGTH = 4;
 const MINIMUM_GUESSED_CODE_LENGTH = 3;
 const SLANG_WORDS = new Set(SLANG_GROUPS.flat());
 
+/** Returns the subject that codeKey usually means, unless the department's name contradicts it. */
+function findCodeSubject(codeKey, analyzedNameWords) {
+  const subject = findSubject(codeKey);
+  if (!subject || analyzedNameWords.length === 0) return subject;
+  const isInName = (word) =>
+    analyzedNameWords.some((nameWord) => calculateSimilarity(analyzeWord(word), nameWord) > 0);
+  return subject.names.some(([firstWord]) => isInName(firstWord)) ? subject : undefined;
+}
+
 function createDepartment(dept, name) {
   const codeTokens = splitTokens(dept);
   // Some registrars use a name ("Computer Science") in place of a code.
@@ -23,14 +35,15 @@ function createDepartment(dept, name) {
   const nameWords = removeFillerWords(splitTokens(fullName));
   const codeKey = codeTokens.join('');
   const nameKey = nameWords.join('');
+  const analyzedNameWords = nameWords.map(analyzeWord);
   return {
     dept,
     spacedCode: codeTokens.join(' '),
     codeKey,
     nameKey,
     nameWords,
-    analyzedNameWords: nameWords.map(analyzeWord),
-    subject: findSubject(nameKey) ?? findSubject(codeKey),
+    analyzedNameWords,
+    subject: findSubject(nameKey) ?? findCodeSubject(codeKey, analyzedNameWords),
     courses: [],
   };
 }
@@ -68,10 +81,19 @@ function isCodeOfName({ codeKey }, nameWords) {
   return word.startsWith(codeKey) || consonants.startsWith(codeKey);
 }
 
-/** Keeps the longest codes, so that "english" means ENGL rather than ENG. */
-function keepLongestCodes(departments) {
-  const longestLength = Math.max(...departments.map(({ codeKey }) => codeKey.length));
-  return departments.filter(({ codeKey }) => codeKey.length === longestLength);
+/**
+ * Returns the departments of unknown name and subject whose code abbreviates one of names. Only the
+ * longest codes count, so that "environmental studies" means ENV S rather than ES.
+ */
+function findByInferredCode(departments, names) {
+  const candidates = departments.filter(
+    (department) =>
+      department.nameKey === '' &&
+      !department.subject &&
+      names.some((nameWords) => isCodeOfName(department, nameWords)),
+  );
+  const longestLength = Math.max(...candidates.map(({ codeKey }) => codeKey.length));
+  return candidates.filter(({ codeKey }) => codeKey.length === longestLength);
 }
 
 function findBySubject(departments, subject) {
@@ -84,21 +106,14 @@ function findBySubject(departments, subject) {
   );
   if (namedDepartments.length > 0) return namedDepartments;
 
-  return keepLongestCodes(
-    departments
-      .filter(isUnidentified)
-      .filter((department) => subject.names.some((name) => isCodeOfName(department, name))),
-  );
-}
-
-function isUnidentified({ nameKey, subject }) {
-  return nameKey === '' && !subject;
+  return findByInferredCode(departments, subject.names);
 }
 
 function findByAbbreviatedName(departments, words) {
   const key = words.join('');
   const queryWords = words.map(analyzeWord);
-  const mayBeAbbreviation = !SLANG_WORDS.has(key) && !words.every(isEnglishWord);
+  const mayBeAbbreviation =
+    !SLANG_WORDS.has(key) && words.some((word) => word.length === 1 || !isEnglishWord(word));
   return departments.filter(
     (department) =>
       (department.nameWords.length === words.length && hasNameWords(department, queryWords)) ||
@@ -119,13 +134,20 @@ function guessDepartments(departments, words) {
   );
   if (byNameOrPrefix.length > 0) return byNameOrPrefix;
 
-  return keepLongestCodes(
-    departments.filter(
-      (department) =>
-        isUnidentified(department) &&
-        department.codeKey.length >= MINIMUM_GUESSED_CODE_LENGTH &&
-        isCodeOfName(department, words),
-    ),
+  // Codes often leave out "Studies": AS AM is "Asian American Studies".
+  const names =
+    words.length > 1 && words.at(-1) === 'studies' ? [words, words.slice(0, -1)] : [words];
+  return findByInferredCode(departments, names).filter(
+    ({ codeKey }) => codeKey.length >= MINIMUM_GUESSED_CODE_LENGTH,
+  );
+}
+
+function isNameShaped(tokens) {
+  return (
+    tokens.join('').length > 1 &&
+    tokens.length <= MAXIMUM_NAME_TOKENS &&
+    !FILLER_WORDS.has(tokens[0]) &&
+    !FILLER_WORDS.has(tokens.at(-1))
   );
 }
 
@@ -147,6 +169,9 @@ export function createDepartmentIndex({ departments: catalogDepartments, courses
     appendToGroup(departmentsByNameKey, department.nameKey, department);
   }
 
+  const keys = [...departmentsByCodeKey.keys(), ...departmentsByNameKey.keys(), ...SUBJECT_KEYS];
+  const keyTree = SearchableMap.from(keys.map((key) => [key, true]));
+
   /** Returns the departments whose code equals tokens, those with the same spacing first. */
   function findByCode(tokens) {
     const hasSameSpacing = ({ spacedCode }) => Number(spacedCode === tokens.join(' '));
@@ -157,18 +182,21 @@ export function createDepartmentIndex({ departments: catalogDepartments, courses
 
   /** Returns the departments that a full name or a usual nickname denotes. */
   function findByName(tokens) {
+    if (!isNameShaped(tokens)) return [];
     const key = createNameKey(tokens);
-    if (key === '') return [];
     const subject = findSubject(key);
-    return departmentsByNameKey.get(key) ?? (subject ? findBySubject(departments, subject) : []);
+    const namedDepartments = departmentsByNameKey.get(key) ?? [];
+    if (!subject) return namedDepartments;
+    if (namedDepartments.length === 0) return findBySubject(departments, subject);
+    // A subject can have a second code, such as SOCI beside SOC, that the catalog does not name.
+    const isUnnamedTwin = (department) =>
+      department.subject === subject && department.nameKey === '';
+    return [...namedDepartments, ...departments.filter(isUnnamedTwin)];
   }
 
   function createWordFinder(findByWords) {
-    return (tokens) => {
-      const words = removeFillerWords(tokens);
-      const isPlausibleName = words.join('').length > 1 && words.length <= MAXIMUM_NAME_TOKENS;
-      return isPlausibleName ? findByWords(departments, words) : [];
-    };
+    return (tokens) =>
+      isNameShaped(tokens) ? findByWords(departments, removeFillerWords(tokens)) : [];
   }
   const findByAbbreviation = createWordFinder(findByAbbreviatedName);
 
@@ -190,8 +218,8 @@ export function createDepartmentIndex({ departments: catalogDepartments, courses
     /** Returns the departments that tokens might denote. Callers need further evidence. */
     guessDepartments: createWordFinder(guessDepartments),
 
-    /** True when key is a department's code or name, or a subject. */
-    isDepartmentKey: (key) =>
-      departmentsByCodeKey.has(key) || departmentsByNameKey.has(key) || Boolean(findSubject(key)),
+    /** Returns the departments whose code, name or nickname is one edit from tokens. */
+    findNearDepartments: (tokens) =>
+      findNearKeys(keyTree, tokens.join('')).flatMap((key) => findByCodeOrName([key])),
   };
 }

@@ -38,36 +38,45 @@ export const GENERIC_WORDS = new Set([
   ...splitList('college univ university lec lect lecture'),
 ]);
 
+/** Abbreviations with several unrelated meanings, which are weaker evidence in a title. */
+export const AMBIGUOUS_ABBREVIATIONS = parseTable(`
+  adv: advanced advertising; alg: algorithm algebra algebraic; arch: architecture archaeology
+  cent: century central; comm: communication community; con: constitutional contemporary
+  dev: development developmental device; eng: engineering engineer english; gen: general genetics
+  hum: human humanities; inter: intermediate international; lit: literature literary literacy
+  man: management; mat: material; med: medicine medical media medieval
+  micro: microeconomics microbiology; mod: modern modeling model; net: network
+  op ops: operations operating; opt: optimization optics; org: organization organizational organic
+  path: pathology; phys: physics physical physiology; pol poli: politics political policy
+  pop: popular population; prod: production product; rep: representation; term: terminology
+`);
+
 /**
  * Conventional abbreviations with all their meanings. An entry is needed only where the general
  * rules fail: the abbreviation is itself a word ("lab"), is irregular ("intl"), or begins words that
  * it never stands for ("stat" and "statics").
  */
-export const ABBREVIATIONS = parseTable(`
-  acct acctg actg: accounting accountancy; admin adm: administration administrative; adv: advanced advertising
-  alg algo: algorithm algebra algebraic; am amer: american america; anal: analysis analytic analytics
-  anthro anth: anthropology; app appl: application applied; arch: architecture archaeology
-  astro: astronomy astrophysics; beg: beginning; bio biol: biology biological; bus biz: business
-  calc: calculus; cell: cellular; cent: century central; chem chm: chemistry chemical
-  cog: cognitive cognition; comm: communication community; con: constitutional contemporary
-  cult: culture cultural; dev: development developmental device; dig: digital; econ: economics economy
-  ed educ: education educational; eng: engineering engineer english; engr engrg: engineering engineer
-  env: environment environmental; fin: finance financial; found: foundation; fresh: freshman
-  fund: fundamental; gen: general genetics; govt gov: government; grad: graduate
-  hist his: history historical; hum: human humanities; info: information informatics
-  inter: intermediate international; intl: international; intro intr: introduction introductory
-  kin: kinesiology; lab: laboratory; lit: literature literary literacy; macro: macroeconomics
-  man: management; mat: material; math: mathematics mathematical; med: medicine medical media medieval
-  mgmt mgt: management managerial; micro: microeconomics microbiology; mod: modern modeling model
-  myth: mythology; net: network; op ops: operations operating; opt: optimization optics
-  org: organization organizational organic; path: pathology; photo: photography
-  phys: physics physical physiology; pol poli: politics political policy; pop: popular population
-  prep: preparatory preparation; prod: production product; prof: professional; prop: property
-  psych psyc psy: psychology psychological; pub: public; rehab: rehabilitation; rep: representation
-  sci: science scientific scientist; sim: simulation; span: spanish; spec: special
-  stat: statistics statistical; std stud: study; term: terminology; theatre: theater; top: topic
-  trig: trigonometry; writ: writing
-`);
+export const ABBREVIATIONS = new Map([
+  ...AMBIGUOUS_ABBREVIATIONS,
+  ...parseTable(`
+    acct acctg actg: accounting accountancy; admin adm: administration administrative
+    algo: algorithm; am amer: american america; anal: analysis analytic analytical
+    anthro anth: anthropology; app appl: application applied; astro: astronomy astrophysics
+    beg: beginning; bio biol: biology biological; bus biz: business; calc: calculus; cell: cellular
+    chem chm: chemistry chemical; cog: cognitive cognition; cult: culture cultural; dig: digital
+    econ: economics economy; ed educ: education educational; engr engrg: engineering engineer
+    env: environment environmental; fin: finance financial; found: foundation; fresh: freshman
+    fund: fundamental; govt gov: government; grad: graduate; hist his: history historical
+    info: information informatics; intl: international; intro intr: introduction introductory
+    kin: kinesiology; lab: laboratory; macro: macroeconomics; math: mathematics mathematical
+    mgmt mgt: management managerial; myth: mythology; photo: photography
+    prep: preparatory preparation; prof: professional; prop: property
+    psych psyc psy: psychology psychological; pub: public; rehab: rehabilitation
+    sci: science scientific scientist; sim: simulation; span: spanish; spec: special
+    stat: statistics statistical; std stud: study; theatre: theater; top: topic; trig: trigonometry
+    writ: writing
+  `),
+]);
 
 /** Phrases that students use for one another, in either direction. */
 export const SLANG_GROUPS = [

@@ -7,7 +7,7 @@ import { removeFillerWords, splitTokens } from './tokenize.js';
 const SUBJECT_TABLE = `
   accounting, accountancy: acct acctg acc; advertising:; aerospace engineering: aero
   african american studies, black studies: afam; animal sciences:; anthropology: anthro anth
-  arabic: arab; architecture: arch; art, studio art: art; art history, history of art: arth arthist
+  arabic: arab; architecture: arch; art, studio art: art arts; art history, history of art: arth arthist
   astronomy: astro astr; bioengineering, biomedical engineering: bme bioeng
   biology, biological sciences: bio biol biosci; business, business administration: bus biz
   chemical engineering: cheme chemeng; chemistry: chem; chinese: chin; civil engineering: cee civil
@@ -44,6 +44,8 @@ const SUBJECTS_BY_KEY = new Map(
       return keys.map((key) => [key, subject]);
     }),
 );
+
+export const SUBJECT_KEYS = [...SUBJECTS_BY_KEY.keys()];
 
 /** Returns `{ names: string[][] }`, the same object for every key of one subject, or undefined. */
 export function findSubject(key) {

@@ -2,22 +2,20 @@ import { formatCourseCode } from '@gradeline/domain/courseCodes';
 import { MAXIMUM_QUERY_LENGTH, MINIMUM_QUERY_LENGTH } from '@gradeline/domain/searchQuery';
 
 import { listCodeReadings } from './codeSearch.js';
-import { isEnglishWord } from './englishWords.js';
 import { FILLER_WORDS, NUMERALS } from './lexicon.js';
-import { LETTERS, listSingleEdits } from './singleEdits.js';
 import { normalizeText, splitTokens } from './tokenize.js';
 
 const MAXIMUM_SUGGESTIONS = 3;
 const MAXIMUM_CANDIDATES = 8;
 const MAXIMUM_MISSPELLED_WORDS = 2;
+const MAXIMUM_SUSPECT_WORDS = 3;
 const MINIMUM_CORRECTED_LENGTH = 3;
+const MINIMUM_SUSPECT_LENGTH = 4;
+const MINIMUM_LONE_WORD_LENGTH = 6;
 
 function correctDepartment(tokens, { departmentIndex }) {
-  const key = tokens.join('');
-  if (key.length < MINIMUM_CORRECTED_LENGTH) return [];
-  return listSingleEdits(key, LETTERS)
-    .filter(departmentIndex.isDepartmentKey)
-    .flatMap((edit) => departmentIndex.findByCodeOrName([edit]));
+  const isCorrectable = tokens.join('').length >= MINIMUM_CORRECTED_LENGTH;
+  return isCorrectable ? departmentIndex.findNearDepartments(tokens) : [];
 }
 
 /** Returns the codes of courses with a near number, or with that number in a near department. */
@@ -47,7 +45,7 @@ function listDepartmentCandidates(tokens, indexes) {
   const isMisspelled = !tokens.every(vocabulary.isKnownWord);
   return [
     ...(isMisspelled ? correctDepartment(tokens, indexes) : []),
-    ...(tokens.length === 1 ? departmentIndex.guessDepartments(tokens) : []),
+    ...(vocabulary.isEmpty ? departmentIndex.guessDepartments(tokens) : []),
   ].map(({ dept }) => dept);
 }
 
@@ -77,12 +75,15 @@ function listSpellingCandidates(query, { vocabulary }) {
   );
   if (fullCorrections.length > 0) return fullCorrections;
 
-  // A typo can also spell an English word or another title's abbreviation.
-  const suspectWords = [
-    ...words.filter((word) => !vocabulary.hasWord(word)),
-    ...words.filter((word) => vocabulary.hasWord(word) && !isEnglishWord(word)),
-  ];
-  return suspectWords.slice(0, MAXIMUM_MISSPELLED_WORDS).flatMap((word) => correctWord(text, word));
+  // A typo can also spell an English word or another title's abbreviation: "word regions".
+  const minimumLength = text.includes(' ') ? MINIMUM_SUSPECT_LENGTH : MINIMUM_LONE_WORD_LENGTH;
+  return words
+    .filter((word) => word.length >= minimumLength)
+    .sort((first, second) => Number(vocabulary.hasWord(first)) - Number(vocabulary.hasWord(second)))
+    .slice(0, MAXIMUM_SUSPECT_WORDS)
+    .flatMap((word) =>
+      vocabulary.listTitleNeighbors(word).map((neighbor) => replaceWord(text, word, neighbor)),
+    );
 }
 
 function hasLegalLength(query) {
@@ -99,7 +100,10 @@ export function listSuggestions(query, { findCourses, ...indexes }) {
       .map((text) => ({ text, ...findCourses(text) }))
       .filter(({ courses }) => courses.length > 0);
 
-  const spellings = verifyCandidates(listSpellingCandidates(query, indexes)).sort(
+  const isCode = listCodeReadings(tokens).some(
+    ({ departmentTokens }) => indexes.departmentIndex.findDepartments(departmentTokens).length > 0,
+  );
+  const spellings = verifyCandidates(isCode ? [] : listSpellingCandidates(query, indexes)).sort(
     (first, second) => second.score - first.score,
   );
   const codes = verifyCandidates(

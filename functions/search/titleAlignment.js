@@ -1,12 +1,13 @@
 import { INTRODUCTORY_WORDS, OPTIONAL_WORDS } from './lexicon.js';
 import { isSequenceNumber, isSubjectWord } from './titleIndex.js';
 import { startsWithDigit } from './tokenize.js';
+import { PLURAL_SIMILARITY } from './wordSimilarity.js';
 
 const INFERRED_SEQUENCE_SIMILARITY = 0.85;
 const INTRODUCTORY_SYNONYM_SIMILARITY = 0.85;
 const OMITTED_INTRODUCTORY_SIMILARITY = 0.65;
 const TRUNCATED_WORD_SIMILARITY = 0.6;
-const MINIMUM_TRUNCATED_TITLE_WORDS = 3;
+export const MINIMUM_TRUNCATED_TITLE_WORDS = 3;
 const MINIMUM_COVERAGE_WITHOUT_INTRODUCTORY = 0.6;
 
 /** Pairs each query word with a different title word. An unpaired word has similarity 0. */
@@ -35,7 +36,9 @@ function pairWords(queryWords, title) {
 
 /** True when a registrar's length limit may have cut the query's last word: "Lin Alg & Diff". */
 function isTruncatedTitle(title, { similarities, pairedCount }) {
-  const abbreviatedCount = similarities.filter((value) => value > 0 && value < 0.98).length;
+  const abbreviatedCount = similarities.filter(
+    (value) => value > 0 && value < PLURAL_SIMILARITY,
+  ).length;
   return (
     pairedCount === title.words.length &&
     title.words.filter(isSubjectWord).length >= MINIMUM_TRUNCATED_TITLE_WORDS &&

@@ -1,6 +1,6 @@
 import { listRewrites } from './queryRewrites.js';
-import { alignTitle } from './titleAlignment.js';
-import { createTitleIndex, isSubjectWord } from './titleIndex.js';
+import { alignTitle, MINIMUM_TRUNCATED_TITLE_WORDS } from './titleAlignment.js';
+import { createTitleIndex, isSequenceNumber, isSubjectWord } from './titleIndex.js';
 import { splitWords, startsWithDigit } from './tokenize.js';
 
 const COVERAGE_WEIGHT = 0.3;
@@ -29,7 +29,7 @@ export function createTitleSearch({ courses, departmentIndex, getPopularity }) {
     return titleCount;
   }
 
-  /** Returns the titles with the rarest of the words that every match must contain. */
+  /** Returns the titles that contain every query word that a match cannot omit. */
   function listCandidateTitles(queryWords) {
     const requiredWords = queryWords.filter(
       ({ text, mayBeTruncated }) =>
@@ -38,14 +38,23 @@ export function createTitleSearch({ courses, departmentIndex, getPopularity }) {
     const [rarestWord] = (requiredWords.length > 0 ? requiredWords : queryWords).toSorted(
       (first, second) => countTitles(first) - countTitles(second),
     );
-    return new Set([...rarestWord.similarWords.keys()].flatMap((word) => titlesByWord.get(word)));
+    const hasRequiredWords = (title) =>
+      requiredWords.every(({ similarWords }) => title.words.some((word) => similarWords.has(word)));
+    const titles = new Set();
+    for (const word of rarestWord.similarWords.keys()) {
+      for (const title of titlesByWord.get(word)) if (hasRequiredWords(title)) titles.add(title);
+    }
+    return titles;
   }
 
   function matchRewrite({ words, factor, depts }, queryText) {
     const queryWords = words.map((text, index) => ({
       text,
       similarWords: vocabulary.findSimilarWords(text),
-      mayBeTruncated: index >= 3 && index === words.length - 1 && vocabulary.isKnownWord(text),
+      mayBeTruncated:
+        index >= MINIMUM_TRUNCATED_TITLE_WORDS &&
+        index === words.length - 1 &&
+        vocabulary.isKnownWord(text),
     }));
     const subjectWordCount = words.filter(isSubjectWord).length;
     const matches = [];
@@ -68,8 +77,8 @@ export function createTitleSearch({ courses, departmentIndex, getPopularity }) {
 
   /** Returns `{ course, confidence, coverage, score }` for each matching course, best first. */
   function matchTitles(query) {
-    if (titlesByWord.size === 0) return [];
     const words = splitWords(query);
+    if (vocabulary.isEmpty || words.every(isSequenceNumber)) return [];
     const matches = listRewrites(words, { vocabulary, departmentIndex })
       .flatMap((rewrite) => matchRewrite(rewrite, words.join(' ')))
       .sort((first, second) => second.score - first.score);

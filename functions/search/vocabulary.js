@@ -4,22 +4,30 @@ import SearchableMap from 'minisearch/SearchableMap';
 import { isEnglishWord } from './englishWords.js';
 import { appendToGroup } from './groups.js';
 import { FILLER_WORDS } from './lexicon.js';
-import { LETTERS, listSingleEdits } from './singleEdits.js';
-import { analyzeWord, calculateSimilarity } from './wordSimilarity.js';
+import { findNearKeys, listSingleEdits } from './nearStrings.js';
+import { analyzeWord, calculateSimilarity, isSubsequence } from './wordSimilarity.js';
 
 const MINIMUM_TYPO_LENGTH = 5;
 const MINIMUM_TWO_EDIT_LENGTH = 7;
+const SHARED_PREFIX_LENGTH = 3;
 // One query looks up each word many times, in its rewrites and suggestions.
 const MAXIMUM_CACHED_WORDS = 64;
 
-/** Indexes the distinct words of a school's titles. */
+function memoize(memoMethod) {
+  const cache = new LRUCache({ max: MAXIMUM_CACHED_WORDS, memoMethod });
+  return (text) => cache.memo(text);
+}
+
+/** Indexes titleWords, the Set of distinct words in a school's titles. */
 export function createVocabulary(titleWords) {
-  const words = new SearchableMap();
-  const wordsByInitial = new Map();
-  for (const text of titleWords) {
+  const wordTree = new SearchableMap();
+  const abbreviationsByInitial = new Map();
+  for (const text of [...titleWords, ...FILLER_WORDS]) {
     const word = analyzeWord(text);
-    words.set(text, word);
-    appendToGroup(wordsByInitial, text[0], word);
+    wordTree.set(text, word);
+    if (word.mayBeAbbreviation || word.meanings.length > 0) {
+      appendToGroup(abbreviationsByInitial, text[0], word);
+    }
   }
 
   function isKnownWord(text) {
@@ -27,24 +35,21 @@ export function createVocabulary(titleWords) {
   }
 
   function hasPrefix(prefix) {
-    return !words.atPrefix(prefix).keys().next().done;
+    return !wordTree.atPrefix(prefix).keys().next().done;
   }
 
-  /** Returns the title words and English words one edit from text, title words first. */
-  function listNeighbors(text) {
-    const neighbors = new Set(
-      listSingleEdits(text, LETTERS).filter((edit) => titleWords.has(edit) || isEnglishWord(edit)),
-    );
-    const isInTitles = (word) => Number(titleWords.has(word) || FILLER_WORDS.has(word));
-    return [...neighbors].sort((first, second) => isInTitles(second) - isInTitles(first));
-  }
+  const listTitleNeighbors = memoize((text) => findNearKeys(wordTree, text));
 
-  /** Like listNeighbors, but falls back to title words two edits from a long text. */
+  // The titles may hold only an abbreviation of the word meant: "algoritms" and "Algs".
+  const listNeighbors = memoize((text) => {
+    const titleNeighbors = listTitleNeighbors(text);
+    return titleNeighbors.length > 0 ? titleNeighbors : listSingleEdits(text).filter(isEnglishWord);
+  });
+
   function listCorrections(text) {
-    const neighbors = neighborCache.memo(text);
+    const neighbors = listNeighbors(text);
     if (neighbors.length > 0 || text.length < MINIMUM_TWO_EDIT_LENGTH) return neighbors;
-    const nearWords = words.atPrefix(text[0]).fuzzyGet(text.slice(1), 2).keys();
-    return [...nearWords].map((rest) => text[0] + rest).filter((word) => word !== text);
+    return findNearKeys(wordTree, text, 2).filter((word) => word[0] === text[0]);
   }
 
   function isTypo(text) {
@@ -52,32 +57,44 @@ export function createVocabulary(titleWords) {
       text.length >= MINIMUM_TYPO_LENGTH &&
       !isKnownWord(text) &&
       !hasPrefix(text) &&
-      neighborCache.memo(text).some((neighbor) => `${neighbor}s` !== text)
+      listNeighbors(text).some((neighbor) => `${neighbor}s` !== text)
     );
   }
 
-  function listSimilarWords(text) {
+  /** Returns a superset of the title words similar to word: those that begin alike or shorten it. */
+  function listCandidateWords({ text, singular, isContraction }) {
+    const prefix = singular.slice(0, isContraction ? 1 : SHARED_PREFIX_LENGTH);
+    const abbreviations = (abbreviationsByInitial.get(text[0]) ?? []).filter(
+      (word) => word.meanings.length > 0 || isSubsequence(word.singular, text),
+    );
+    return [...wordTree.atPrefix(prefix).values(), ...abbreviations];
+  }
+
+  function findSimilarWords(text) {
     const similarities = new Map();
-    // "introuctory" begins with the abbreviation "Intro", but must lead to a suggestion instead.
+    // "introuctory" begins with the abbreviation "Intr", but must lead to a suggestion instead.
     if (isTypo(text)) return similarities;
     const queryWord = analyzeWord(text);
-    for (const titleWord of wordsByInitial.get(text[0]) ?? []) {
-      const similarity = calculateSimilarity(queryWord, titleWord);
-      if (similarity > 0) similarities.set(titleWord.text, similarity);
+    for (const spelling of [queryWord, ...queryWord.meanings]) {
+      for (const titleWord of listCandidateWords(spelling)) {
+        const similarity = calculateSimilarity(queryWord, titleWord);
+        if (similarity > 0 && titleWords.has(titleWord.text)) {
+          similarities.set(titleWord.text, similarity);
+        }
+      }
     }
     return similarities;
   }
 
-  const neighborCache = new LRUCache({ max: MAXIMUM_CACHED_WORDS, memoMethod: listNeighbors });
-  const similarityCache = new LRUCache({ max: MAXIMUM_CACHED_WORDS, memoMethod: listSimilarWords });
-
   return {
+    isEmpty: titleWords.size === 0,
     hasWord: (text) => titleWords.has(text),
     hasPrefix,
     isKnownWord,
     isTypo,
     listCorrections,
+    listTitleNeighbors,
     /** Returns a Map from each title word that text may mean to its similarity. */
-    findSimilarWords: (text) => similarityCache.memo(text),
+    findSimilarWords: memoize(findSimilarWords),
   };
 }

@@ -1,9 +1,10 @@
 import { isEnglishWord } from './englishWords.js';
-import { ABBREVIATIONS } from './lexicon.js';
+import { ABBREVIATIONS, AMBIGUOUS_ABBREVIATIONS } from './lexicon.js';
 import { startsWithDigit } from './tokenize.js';
 
-const PLURAL_SIMILARITY = 0.98;
+export const PLURAL_SIMILARITY = 0.98;
 const CONVENTIONAL_FACTOR = 0.97;
+const AMBIGUOUS_FACTOR = 0.82;
 const QUERY_PREFIX_SIMILARITY = 0.9;
 const QUERY_CONTRACTION_SIMILARITY = 0.8;
 const TITLE_PREFIX_SIMILARITIES = { minimum: 0.7, maximum: 1 };
@@ -30,7 +31,7 @@ function countCommonPrefix(first, second) {
   return length;
 }
 
-function isSubsequence(text, word) {
+export function isSubsequence(text, word) {
   let matchedCount = 0;
   for (let index = 0; index < word.length && matchedCount < text.length; index += 1) {
     if (word[index] === text[matchedCount]) matchedCount += 1;
@@ -42,7 +43,8 @@ function isSubsequence(text, word) {
 export function isAbbreviation(text, word) {
   if (text[0] !== word[0] || !isSubsequence(text, word)) return false;
   const tail = text.slice(countCommonPrefix(text, word));
-  return !/[aeiou]/.test(tail) || removeVowels(word).startsWith(removeVowels(text));
+  if (!/[aeiou]/.test(tail)) return true;
+  return text.length >= MINIMUM_ROOT_LENGTH && removeVowels(word).startsWith(removeVowels(text));
 }
 
 /** True for forms of one root, such as "history" and "historical". */
@@ -56,7 +58,14 @@ function isDerived(first, second) {
 }
 
 function createWholeWord(text) {
-  return { text, singular: singularize(text), mayBeAbbreviation: false, meanings: [] };
+  return {
+    text,
+    singular: singularize(text),
+    mayBeAbbreviation: false,
+    isContraction: false,
+    isAmbiguous: false,
+    meanings: [],
+  };
 }
 
 /** Returns the properties of text that calculateSimilarity compares. */
@@ -65,7 +74,16 @@ export function analyzeWord(text) {
   const meanings = ABBREVIATIONS.get(text) ?? ABBREVIATIONS.get(singular) ?? [];
   const mayBeAbbreviation =
     meanings.length === 0 && text.length > 1 && !isEnglishWord(text) && !startsWithDigit(text);
-  return { text, singular, mayBeAbbreviation, meanings: meanings.map(createWholeWord) };
+  const isAmbiguous = AMBIGUOUS_ABBREVIATIONS.has(text) || AMBIGUOUS_ABBREVIATIONS.has(singular);
+  const isContraction = mayBeAbbreviation && /^.[^aeiou]{2,}$/.test(text);
+  return {
+    text,
+    singular,
+    mayBeAbbreviation,
+    isContraction,
+    isAmbiguous,
+    meanings: meanings.map(createWholeWord),
+  };
 }
 
 function interpolate({ minimum, maximum }, ratio) {
@@ -85,7 +103,7 @@ function scoreTitleAbbreviation(titleWord, queryWord) {
 function scoreQueryAbbreviation(queryWord, titleWord) {
   if (titleWord.text.startsWith(queryWord.singular)) return QUERY_PREFIX_SIMILARITY;
   const isContraction =
-    isAbbreviation(queryWord.singular, titleWord.text) && /^.[^aeiou]{2,}$/.test(queryWord.text);
+    queryWord.isContraction && isAbbreviation(queryWord.singular, titleWord.text);
   return isContraction ? QUERY_CONTRACTION_SIMILARITY : 0;
 }
 
@@ -100,9 +118,10 @@ function compareSpellings(queryWord, titleWord) {
 }
 
 function compareWithMeanings(queryWord, titleWord) {
+  const factor = titleWord.isAmbiguous ? AMBIGUOUS_FACTOR : CONVENTIONAL_FACTOR;
   let similarity = compareSpellings(queryWord, titleWord);
   for (const meaning of titleWord.meanings) {
-    similarity = Math.max(similarity, CONVENTIONAL_FACTOR * compareSpellings(queryWord, meaning));
+    similarity = Math.max(similarity, factor * compareSpellings(queryWord, meaning));
   }
   return similarity;
 }
