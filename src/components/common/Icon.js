@@ -12,6 +12,7 @@ const ICON_PATHS = {
   bookmarkFilled: BOOKMARK_PATH,
   check: 'M6 12.5l4 4 8-9',
   chevronDown: 'M7 10l5 5 5-5',
+  chevronLeft: 'M14.5 6.5L9 12l5.5 5.5',
   chevronRight: 'M9.5 6.5L15 12l-5.5 5.5',
   clock: `${CIRCLE_PATH}M12 7.5V12l3 2`,
   close: 'M7 7l10 10M17 7L7 17',

@@ -1,0 +1,52 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+// A drag scrubs once it is clearly horizontal. A vertical one is left to the scroll view.
+const ACTIVATION_DISTANCE = 6;
+const VERTICAL_FAILURE_DISTANCE = 10;
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const STEPS_BY_ACTION = { increment: 1, decrement: -1 };
+
+/**
+ * Makes a chart respond to a tap or horizontal drag with `onScrub(x)`, which must be stable, and to
+ * a screen reader's adjust gestures with `onStep(1 or -1)`.
+ */
+export function Scrubber({ label, valueText, onScrub, onStep, children }) {
+  const gesture = useMemo(() => {
+    const reportPosition = ({ x }) => onScrub(x);
+    return Gesture.Race(
+      Gesture.Pan()
+        .withTestId('scrub-pan')
+        .runOnJS(true)
+        .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+        .failOffsetY([-VERTICAL_FAILURE_DISTANCE, VERTICAL_FAILURE_DISTANCE])
+        .onStart(reportPosition)
+        .onUpdate(reportPosition),
+      Gesture.Tap()
+        .withTestId('scrub-tap')
+        .runOnJS(true)
+        .maxDistance(VERTICAL_FAILURE_DISTANCE)
+        .onStart(reportPosition),
+    );
+  }, [onScrub]);
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        accessible
+        collapsable={false}
+        role="slider"
+        // iOS derives the adjustable trait from accessibilityRole.
+        accessibilityRole="adjustable"
+        aria-label={label}
+        aria-valuetext={valueText}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) => onStep(STEPS_BY_ACTION[nativeEvent.actionName])}
+      >
+        {children}
+      </View>
+    </GestureDetector>
+  );
+}

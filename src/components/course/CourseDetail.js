@@ -1,0 +1,103 @@
+import { formatCourseCode } from '@gradeline/domain/courseCodes';
+import { buildCourseView } from '@gradeline/domain/courseViews';
+import { composeCourseMessage } from '@gradeline/domain/shareMessages';
+import { getCourseTitle, joinDetails } from '@gradeline/domain/summaryText';
+import { ALL_TERMS } from '@gradeline/domain/termRanges';
+import { useMemo, useState } from 'react';
+
+import { useScrollToField } from '../../hooks/useScrollToField.js';
+import { useSchool } from '../../navigation/SchoolContext.js';
+import { ScreenTitle } from '../common/Headings.js';
+import { Screen, ScreenList } from '../common/Screen.js';
+import { TopBar } from '../common/TopBar.js';
+
+import { EmptyRangeCard } from './EmptyRangeCard.js';
+import { Notes } from './Notes.js';
+import { SaveButton } from './SaveButton.js';
+import { ShareButton } from './ShareButton.js';
+import { SourceFooter } from './SourceFooter.js';
+import { SummaryCard } from './SummaryCard.js';
+import { TabBar } from './TabBar.js';
+import { useProfessorTab } from './useProfessorTab.js';
+import { useTermTab } from './useTermTab.js';
+
+// The summary card fills most of the first screen, so few rows are needed for the first frame.
+const INITIAL_ROW_COUNT = 3;
+
+export function CourseDetail({ course }) {
+  const school = useSchool();
+  const [range, setRange] = useState(ALL_TERMS);
+  const view = useMemo(() => buildCourseView(course, school, range), [course, school, range]);
+  const [tabName, setTabName] = useState(view.professors.length > 0 ? 'professors' : 'terms');
+  const { listRef, scrollToAnchor, onAnchorLayout } = useScrollToField();
+  const professorTab = useProfessorTab({
+    course,
+    range,
+    view,
+    onFocusFilter: scrollToAnchor,
+    onShowTerms: () => setTabName('terms'),
+  });
+  const termTab = useTermTab({ course, range, view, isActive: tabName === 'terms' });
+  const tab = tabName === 'terms' ? termTab : professorTab;
+  const hasRecords = view.terms.length > 0;
+
+  return (
+    <Screen>
+      <TopBar>
+        {hasRecords && (
+          <ShareButton
+            label="Share course"
+            composeMessage={() => composeCourseMessage(view, { course, school })}
+          />
+        )}
+        <SaveButton course={course} />
+      </TopBar>
+      <ScreenList
+        ref={listRef}
+        ListFooterComponentStyle={tab.footerStyle}
+        data={tab.rows}
+        keyExtractor={tab.getRowKey}
+        renderRow={tab.renderRow}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={3}
+        header={
+          <>
+            <ScreenTitle
+              title={formatCourseCode(course)}
+              subtitle={joinDetails([getCourseTitle(course), course.deptName]) || school.shortName}
+            />
+            {hasRecords ? (
+              <>
+                <SummaryCard course={course} view={view} range={range} onChangeRange={setRange} />
+                <TabBar
+                  tabs={[
+                    { value: 'professors', label: professorTab.label },
+                    { value: 'terms', label: termTab.label },
+                  ]}
+                  selectedValue={tabName}
+                  onSelect={setTabName}
+                  onLayout={onAnchorLayout}
+                />
+                {tab.header}
+              </>
+            ) : (
+              <EmptyRangeCard
+                course={course}
+                range={range}
+                excludedCount={view.excludedCount}
+                onChangeRange={setRange}
+              />
+            )}
+          </>
+        }
+        footer={
+          <>
+            <Notes notes={[tab.remainderNote]} />
+            <SourceFooter />
+          </>
+        }
+      />
+      {tab.bottomBar}
+    </Screen>
+  );
+}

@@ -1,0 +1,116 @@
+import { buildTrendView, listTrendRows } from '@gradeline/domain/courseViews';
+import { summarizeProfessors } from '@gradeline/domain/professors';
+import { composeTrendMessage } from '@gradeline/domain/shareMessages';
+import { describeCourse, describeRemainder } from '@gradeline/domain/summaryText';
+import { TOO_FEW_STUDENTS_TEXT } from '@gradeline/domain/supportedFigures';
+import { hasFigures } from '@gradeline/domain/trendSeries';
+import { useMemo, useState } from 'react';
+
+import { useSchool } from '../../navigation/SchoolContext.js';
+import { Chip, ChipGroup } from '../common/Chip.js';
+import { ScreenTitle } from '../common/Headings.js';
+import { Screen, ScreenList } from '../common/Screen.js';
+import { SegmentedControl } from '../common/SegmentedControl.js';
+import { StateCard } from '../common/StateCard.js';
+import { TopBar } from '../common/TopBar.js';
+import { Notes } from '../course/Notes.js';
+import { ShareButton } from '../course/ShareButton.js';
+import { SourceFooter } from '../course/SourceFooter.js';
+
+import { ChangeCard } from './ChangeCard.js';
+import { GradeLegend } from './GradeLegend.js';
+import { PeriodRow } from './PeriodRow.js';
+import { ProfessorChip } from './ProfessorChip.js';
+import { TrendChart } from './TrendChart.js';
+
+const MODE_OPTIONS = [
+  { value: 'line', label: 'Trend line' },
+  { value: 'bars', label: 'Distribution' },
+];
+const UNITS = ['term', 'year'];
+const INITIAL_ROW_COUNT = 9;
+
+function TrendContent({ mode, view, unit, professor }) {
+  if (mode === 'bars') {
+    return (
+      <>
+        <GradeLegend />
+        <Notes notes={[professor && 'The thin bar under each is the whole course.']} />
+      </>
+    );
+  }
+  if (!view.periods.some(hasFigures)) {
+    return (
+      <StateCard
+        title={TOO_FEW_STUDENTS_TEXT}
+        message={`No single ${unit} has enough letter grades to draw a point.`}
+      />
+    );
+  }
+  return <TrendChart key={professor?.id} view={view} unit={unit} professor={professor} />;
+}
+
+export function TrendView({ course }) {
+  const school = useSchool();
+  const [mode, setMode] = useState('line');
+  const [unit, setUnit] = useState('term');
+  const [professorId, setProfessorId] = useState(null);
+  const { professors } = useMemo(
+    () => summarizeProfessors(course.gradeGroups, course, school),
+    [course, school],
+  );
+  const professor = professors.find(({ id }) => id === professorId) ?? null;
+  const view = useMemo(
+    () => buildTrendView(course, school, { unit, professorId: professor?.id }),
+    [course, school, unit, professor],
+  );
+
+  return (
+    <Screen>
+      <TopBar>
+        <ShareButton
+          label="Share trend"
+          composeMessage={() => composeTrendMessage(view, { course, school, professor, unit })}
+        />
+      </TopBar>
+      <ScreenList
+        data={mode === 'bars' ? listTrendRows(view) : []}
+        keyExtractor={(row) => row.period.label}
+        renderRow={(row) => <PeriodRow {...row} />}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={3}
+        header={
+          <>
+            <ScreenTitle title="Over time" subtitle={describeCourse(course)} />
+            <SegmentedControl options={MODE_OPTIONS} selectedValue={mode} onSelect={setMode} />
+            <ChipGroup>
+              {UNITS.map((value) => (
+                <Chip
+                  key={value}
+                  label={`By ${value}`}
+                  isSelected={value === unit}
+                  onPress={() => setUnit(value)}
+                />
+              ))}
+              {professors.length > 0 && (
+                <ProfessorChip
+                  professors={professors}
+                  professor={professor}
+                  onSelect={setProfessorId}
+                />
+              )}
+            </ChipGroup>
+            <TrendContent mode={mode} view={view} unit={unit} professor={professor} />
+          </>
+        }
+        footer={
+          <>
+            {view.change && <ChangeCard change={view.change} />}
+            <Notes notes={[describeRemainder(view.remainder, unit)]} />
+            <SourceFooter />
+          </>
+        }
+      />
+    </Screen>
+  );
+}

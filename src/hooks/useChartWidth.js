@@ -1,0 +1,12 @@
+import { useWindowDimensions } from 'react-native';
+
+import { useTheme } from '../theme/useTheme.js';
+
+const CARD_BORDER_WIDTH = 1;
+
+/** Returns the content width of a full-width Card, so that a chart draws in the first frame. */
+export function useChartWidth() {
+  const { sizes, spacing } = useTheme();
+  const screenWidth = Math.min(useWindowDimensions().width, sizes.maximumContentWidth);
+  return screenWidth - 2 * (spacing.gutter + CARD_BORDER_WIDTH + spacing.lg);
+}
