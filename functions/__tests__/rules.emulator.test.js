@@ -14,6 +14,7 @@ const ALLOWED_OPERATIONS = {
   sections: [],
   instructors: [],
   searchIndexes: [],
+  importState: [],
   searchUsage: [],
   entitlements: [],
   installs: [],
