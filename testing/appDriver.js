@@ -1,9 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { App } from '../src/App.js';
 import { createAppServices } from '../src/services/createAppServices.js';
 import { storeLastSchoolId } from '../src/stores/preferencesStore.js';
 
+import { setMockConnection } from './mockNetInfo.js';
 import { createTestPlatform } from './testPlatform.js';
 
 // Longer than a screen transition and shorter than a toast.
@@ -61,4 +63,22 @@ export async function launchAtCourse(platform = createTestPlatform()) {
   await searchCourses(`${dept} ${number}`);
   await pressControl(new RegExp(`^${dept} ${number},`));
   return platform;
+}
+
+export async function changeConnection(isConnected) {
+  act(() => setMockConnection(isConnected));
+  await advanceTime();
+}
+
+export async function returnFromBackground() {
+  const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
+  for (const state of ['background', 'active']) {
+    act(() => listeners.forEach((listener) => listener(state)));
+    await advanceTime();
+  }
+}
+
+/** Stands for a request that never gets a response. */
+export function createPendingPromise() {
+  return new Promise(() => {});
 }

@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureGlobal } from 'fast-check';
+import { Platform, ReactNativeVersion } from 'react-native';
 
 import { setMockConnection } from './mockNetInfo.js';
 
@@ -14,6 +15,9 @@ jest.mock(
 );
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+
+// The preset reports version 1000.0.0, for which React Navigation loads a deprecated API.
+Platform.constants.reactNativeVersion = ReactNativeVersion;
 
 configureGlobal({ seed: 20270110 });
 

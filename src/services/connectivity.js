@@ -5,7 +5,8 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 
 /** Resolves to true only when the system reports no connection. An unknown state counts as online. */
 export async function checkIsOffline() {
-  const { isConnected } = await NetInfo.fetch();
+  // fetch() returns a cached state, which can be outdated after time in the background.
+  const { isConnected } = await NetInfo.refresh();
   return isConnected === false;
 }
 
