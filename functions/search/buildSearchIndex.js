@@ -1,41 +1,55 @@
 import { createHash } from 'node:crypto';
 
 import { compareCourseCodes } from '@gradeline/domain/courseCodes';
-import { createCounts } from '@gradeline/domain/gradeCounts';
 
 /** Half of Firestore's 1 MiB document limit. */
 export const MAXIMUM_SHARD_BYTES = 512 * 1024;
 
-function createSearchResult(course) {
-  const { id, dept, number, title, hasVaryingTopics, hasTooFewGraded, totalGraded, lastTerm } =
-    course;
-  return {
-    id,
-    dept,
-    number,
-    title,
-    hasVaryingTopics,
-    hasTooFewGraded,
-    totalGraded,
-    lastTerm,
-    ...createCounts(course),
-  };
+/** The fields of a search result. A course is stored as an array in this order, at half the size. */
+const RESULT_FIELDS = [
+  'id',
+  'dept',
+  'number',
+  'title',
+  'hasVaryingTopics',
+  'hasTooFewGraded',
+  'totalGraded',
+  'lastTerm',
+  'a',
+  'b',
+  'c',
+  'd',
+  'f',
+  'other',
+];
+
+function encodeCourse(course) {
+  return RESULT_FIELDS.map((field) => course[field]);
 }
 
+function decodeCourse(row) {
+  const course = {};
+  RESULT_FIELDS.forEach((field, index) => {
+    course[field] = row[index];
+  });
+  return course;
+}
+
+/** Returns JSON arrays of consecutive entries, each of at most MAXIMUM_SHARD_BYTES. */
 function packShards(entries) {
-  const shardLines = [[]];
-  let shardBytes = 0;
+  const bracketBytes = '[]'.length;
+  const shardEntries = [[]];
+  let shardBytes = bracketBytes;
   for (const entry of entries) {
-    const line = JSON.stringify(entry);
-    const lineBytes = Buffer.byteLength(line) + 1;
-    if (shardBytes + lineBytes > MAXIMUM_SHARD_BYTES) {
-      shardLines.push([]);
-      shardBytes = 0;
+    const entryBytes = Buffer.byteLength(`${JSON.stringify(entry)},`);
+    if (shardBytes + entryBytes > MAXIMUM_SHARD_BYTES) {
+      shardEntries.push([]);
+      shardBytes = bracketBytes;
     }
-    shardLines.at(-1).push(line);
-    shardBytes += lineBytes;
+    shardEntries.at(-1).push(entry);
+    shardBytes += entryBytes;
   }
-  return shardLines.map((lines) => lines.join(','));
+  return shardEntries.map((shard) => JSON.stringify(shard));
 }
 
 /**
@@ -44,18 +58,18 @@ function packShards(entries) {
  */
 export function buildSearchIndex({ departments, courses }) {
   const shards = packShards([
-    ...departments.map(({ dept, name }) => ({ department: { dept, name } })),
-    ...courses.toSorted(compareCourseCodes).map(createSearchResult),
+    ...departments.map(({ dept, name }) => ({ dept, name })),
+    ...courses.toSorted(compareCourseCodes).map(encodeCourse),
   ]);
-  const version = createHash('sha256').update(shards.join('\n')).digest('hex').slice(0, 20);
+  const version = createHash('sha256').update(shards.join('')).digest('hex').slice(0, 20);
   return { version, shards };
 }
 
 /** Inverse of buildSearchIndex: returns `{ departments, courses }` with courses in catalog order. */
 export function parseShards(shards) {
-  const entries = shards.flatMap((shard) => JSON.parse(`[${shard}]`));
+  const entries = [].concat(...shards.map((shard) => JSON.parse(shard)));
   return {
-    departments: entries.filter((entry) => entry.department).map((entry) => entry.department),
-    courses: entries.filter((entry) => !entry.department),
+    departments: entries.filter((entry) => !Array.isArray(entry)),
+    courses: entries.filter(Array.isArray).map(decodeCourse),
   };
 }

@@ -1,6 +1,5 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
-import { appendToGroup } from './groups.js';
 import { findNearKeys } from './nearStrings.js';
 import { splitTokens, startsWithDigit } from './tokenize.js';
 
@@ -79,24 +78,18 @@ function rankVariant(queryNumber, number) {
   return number.suffix === queryNumber.suffix ? 2 : 3;
 }
 
-/** Indexes courses by code. courses is in catalog order, which every result keeps within a rank. */
-export function createCodeSearch({ courses, getPopularity }) {
+/** Searches the courses of allDepartments by code. Results keep catalog order within a rank. */
+export function createCodeSearch({ departments: allDepartments, getPopularity }) {
   const numbersByText = new Map();
-  const entriesByDept = new Map();
-  const entriesByValue = new Map();
-  const entriesByCode = new Map();
-  const tokensByDept = new Map();
-  for (const course of courses) {
+  function createEntry(course) {
     if (!numbersByText.has(course.number)) {
       numbersByText.set(course.number, parseNumber(splitTokens(course.number)));
     }
-    if (!tokensByDept.has(course.dept)) tokensByDept.set(course.dept, splitTokens(course.dept));
-    const entry = { course, number: numbersByText.get(course.number) };
-    appendToGroup(entriesByDept, course.dept, entry);
-    appendToGroup(entriesByValue, entry.number.value, entry);
-    appendToGroup(entriesByCode, tokensByDept.get(course.dept).join('') + entry.number.key, entry);
+    return { course, number: numbersByText.get(course.number) };
   }
-
+  const entriesByDept = new Map(
+    allDepartments.map(({ dept, courses }) => [dept, courses.map(createEntry)]),
+  );
   const numberTree = SearchableMap.from([...numbersByText.values()].map(({ key }) => [key, true]));
 
   function listEntries(departments) {
@@ -116,13 +109,20 @@ export function createCodeSearch({ courses, getPopularity }) {
   // Codes can differ only in spacing (ED S and EDS) or leading zeros. The one as typed ranks first.
   function findByWholeCode(tokens) {
     const { key } = parseNumber(tokens);
-    const spacedCode = tokens.join(' ');
-    const rankSpacing = ({ course, number }) =>
-      Number(`${tokensByDept.get(course.dept).join(' ')} ${number.text}` !== spacedCode) +
-      Number(!spacedCode.endsWith(number.text));
-    return (entriesByCode.get(key) ?? [])
-      .toSorted((first, second) => rankSpacing(first) - rankSpacing(second))
-      .map(({ course }) => course);
+    const typedCode = tokens.join(' ');
+    const matches = [];
+    for (const { dept, codeKey, spacedCode } of allDepartments) {
+      if (!key.startsWith(codeKey)) continue;
+      const numberKey = key.slice(codeKey.length);
+      for (const { course, number } of entriesByDept.get(dept)) {
+        if (number.key !== numberKey) continue;
+        const rank =
+          Number(typedCode !== `${spacedCode} ${number.text}`) +
+          Number(!typedCode.endsWith(number.text));
+        matches.push({ course, rank });
+      }
+    }
+    return matches.sort((first, second) => first.rank - second.rank).map(({ course }) => course);
   }
 
   function sortByPopularity(entries) {
@@ -148,7 +148,10 @@ export function createCodeSearch({ courses, getPopularity }) {
     findByBareNumber(tokens) {
       if (!isNumberShaped(tokens)) return [];
       const number = parseNumber(tokens);
-      return selectVariants(sortByPopularity(entriesByValue.get(number.value) ?? []), number);
+      const entries = listEntries(allDepartments).filter(
+        (entry) => entry.number.value === number.value,
+      );
+      return selectVariants(sortByPopularity(entries), number);
     },
 
     /** Returns the courses with the same digits as queryNumber, then those one edit from it. */

@@ -50,7 +50,7 @@ function isConfirmedByTitles(departments, matches) {
 export function createCourseMatcher({ departments, courses }) {
   const getPopularity = createPopularityGetter(courses);
   const departmentIndex = createDepartmentIndex({ departments, courses });
-  const codeSearch = createCodeSearch({ courses, getPopularity });
+  const codeSearch = createCodeSearch({ departments: departmentIndex.departments, getPopularity });
   const { matchTitles, vocabulary } = createTitleSearch({
     courses,
     departmentIndex,

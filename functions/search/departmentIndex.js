@@ -206,6 +206,7 @@ export function createDepartmentIndex({ departments: catalogDepartments, courses
   }
 
   return {
+    departments,
     findByName,
     findByCodeOrName,
 

@@ -60,7 +60,7 @@ export const ABBREVIATIONS = new Map([
   ...AMBIGUOUS_ABBREVIATIONS,
   ...parseTable(`
     acct acctg actg: accounting accountancy; admin adm: administration administrative
-    algo: algorithm; am amer: american america; anal: analysis analytic analytical
+    algo algs: algorithm; am amer: american america; anal: analysis analytic analytical
     anthro anth: anthropology; app appl: application applied; astro: astronomy astrophysics
     beg: beginning; bio biol: biology biological; bus biz: business; calc: calculus; cell: cellular
     chem chm: chemistry chemical; cog: cognitive cognition; cult: culture cultural; dig: digital

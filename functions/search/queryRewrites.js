@@ -63,13 +63,14 @@ function listPhrasings(words, vocabulary) {
   return phrasingsFrom[0].map(({ words, factor }) => ({ words: removeFillerWords(words), factor }));
 }
 
-/** Reads the first or last subject words as a department: "cs data structures". */
+/** Reads some of the subject words as a department: "cs data structures". */
 function listDepartmentRewrites({ words, factor }, departmentIndex) {
   const subjectWords = words.filter(isSubjectWord);
   const maximumLength = Math.min(MAXIMUM_DEPARTMENT_WORDS, subjectWords.length - 1);
   const rewrites = [];
   for (let length = 1; length <= maximumLength; length += 1) {
-    for (const nameWords of [subjectWords.slice(0, length), subjectWords.slice(-length)]) {
+    for (let start = 0; start + length <= subjectWords.length; start += 1) {
+      const nameWords = subjectWords.slice(start, start + length);
       const departments = departmentIndex.findByCodeOrName(nameWords);
       if (departments.length === 0) continue;
       rewrites.push({

@@ -1,14 +1,19 @@
 import { INTRODUCTORY_WORDS, OPTIONAL_WORDS } from './lexicon.js';
-import { isSequenceNumber, isSubjectWord } from './titleIndex.js';
+import { inferSequenceNumber, isSequenceNumber, isSubjectWord } from './titleIndex.js';
 import { startsWithDigit } from './tokenize.js';
 import { PLURAL_SIMILARITY } from './wordSimilarity.js';
 
+const GENERIC_WORD_WEIGHT = 0.15;
 const INFERRED_SEQUENCE_SIMILARITY = 0.85;
 const INTRODUCTORY_SYNONYM_SIMILARITY = 0.85;
 const OMITTED_INTRODUCTORY_SIMILARITY = 0.65;
 const TRUNCATED_WORD_SIMILARITY = 0.6;
 export const MINIMUM_TRUNCATED_TITLE_WORDS = 3;
 const MINIMUM_COVERAGE_WITHOUT_INTRODUCTORY = 0.6;
+
+function sumWeights(words) {
+  return words.reduce((sum, word) => sum + (isSubjectWord(word) ? 1 : GENERIC_WORD_WEIGHT), 0);
+}
 
 /** Pairs each query word with a different title word. An unpaired word has similarity 0. */
 function pairWords(queryWords, title) {
@@ -26,11 +31,11 @@ function pairWords(queryWords, title) {
     if (bestIndex !== -1) pairedIndexes.push(bestIndex);
     return bestSimilarity;
   });
-  const pairedWeight = pairedIndexes.reduce((sum, index) => sum + title.weights[index], 0);
+  const pairedWeight = sumWeights(pairedIndexes.map((index) => title.words[index]));
   return {
     similarities,
     pairedCount: pairedIndexes.length,
-    coverage: pairedWeight / title.totalWeight,
+    coverage: pairedWeight / sumWeights(title.words),
   };
 }
 
@@ -47,12 +52,13 @@ function isTruncatedTitle(title, { similarities, pairedCount }) {
 }
 
 /** Returns the similarity of a query word that the title lacks, or 0 when the title needs it. */
-function scoreUnpairedWord({ text, mayBeTruncated }, { title, offering, pairing }) {
+function scoreUnpairedWord({ text, mayBeTruncated }, { title, course, pairing }) {
   if (OPTIONAL_WORDS.has(text)) return 1;
   if (isSequenceNumber(text)) {
-    return text === offering.sequenceNumber ? INFERRED_SEQUENCE_SIMILARITY : 0;
+    return text === inferSequenceNumber(course, title) ? INFERRED_SEQUENCE_SIMILARITY : 0;
   }
-  if (startsWithDigit(text)) return Number(text === offering.number);
+  if (startsWithDigit(text))
+    return Number(text === course.number.toLowerCase().replace(/^\D+/, ''));
   if (INTRODUCTORY_WORDS.has(text)) {
     if (title.words.some((word) => INTRODUCTORY_WORDS.has(word))) {
       return INTRODUCTORY_SYNONYM_SIMILARITY;
@@ -70,14 +76,14 @@ function scoreUnpairedWord({ text, mayBeTruncated }, { title, offering, pairing 
 export function alignTitle(queryWords, title) {
   const pairing = pairWords(queryWords, title);
   const alignments = [];
-  for (const offering of title.offerings) {
+  for (const course of title.courses) {
     const similarities = queryWords.map(
       (word, index) =>
-        pairing.similarities[index] || scoreUnpairedWord(word, { title, offering, pairing }),
+        pairing.similarities[index] || scoreUnpairedWord(word, { title, course, pairing }),
     );
     if (similarities.includes(0)) continue;
     const confidence = similarities.reduce((sum, value) => sum + value) / similarities.length;
-    alignments.push({ course: offering.course, confidence, coverage: pairing.coverage });
+    alignments.push({ course, confidence, coverage: pairing.coverage });
   }
   return alignments;
 }

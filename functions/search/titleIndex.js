@@ -5,7 +5,6 @@ import { GENERIC_WORDS, OPTIONAL_WORDS } from './lexicon.js';
 import { removeFillerWords, splitWords } from './tokenize.js';
 import { createVocabulary } from './vocabulary.js';
 
-const GENERIC_WORD_WEIGHT = 0.15;
 const SEQUENCE_SUFFIXES = ['A', 'B', 'C', 'D'];
 
 export function isSequenceNumber(word) {
@@ -24,29 +23,17 @@ function listSpellings(title) {
 }
 
 /** Returns the position in a sequence of a course whose title has none: "Calculus" 1B is "2". */
-function inferSequenceNumber(course, sameTitleCourses) {
+export function inferSequenceNumber(course, title) {
+  if (title.words.some(isSequenceNumber)) return null;
   const { value, suffix } = parseCourseNumber(course.number);
   const suffixIndex = SEQUENCE_SUFFIXES.indexOf(suffix[0]);
-  const hasFirstPart = (other) => other.dept === course.dept && other.number.includes(`${value}A`);
-  return suffixIndex > 0 && sameTitleCourses.some(hasFirstPart) ? `${suffixIndex + 1}` : '1';
+  const isFirstPart = (other) => other.dept === course.dept && other.number.includes(`${value}A`);
+  return suffixIndex > 0 && title.courses.some(isFirstPart) ? `${suffixIndex + 1}` : '1';
 }
 
 function createTitle(spelling, courses) {
   const allWords = splitWords(spelling);
-  const words = removeFillerWords(allWords);
-  const weights = words.map((word) => (isSubjectWord(word) ? 1 : GENERIC_WORD_WEIGHT));
-  const hasSequenceNumber = words.some(isSequenceNumber);
-  return {
-    text: allWords.join(' '),
-    words,
-    weights,
-    totalWeight: weights.reduce((sum, weight) => sum + weight, 0),
-    offerings: courses.map((course) => ({
-      course,
-      number: course.number.toLowerCase().replace(/^\D+/, ''),
-      sequenceNumber: hasSequenceNumber ? null : inferSequenceNumber(course, courses),
-    })),
-  };
+  return { allWords, words: removeFillerWords(allWords), courses };
 }
 
 /** Builds an inverted index from words to titles. Courses with one title share an entry. */
@@ -59,7 +46,7 @@ export function createTitleIndex(courses) {
   for (const [titleText, sameTitleCourses] of coursesByTitle) {
     for (const spelling of listSpellings(titleText)) {
       const title = createTitle(spelling, sameTitleCourses);
-      for (const word of new Set(title.words)) appendToGroup(titlesByWord, word, title);
+      for (const word of title.words) appendToGroup(titlesByWord, word, title);
     }
   }
   return { titlesByWord, vocabulary: createVocabulary(new Set(titlesByWord.keys())) };

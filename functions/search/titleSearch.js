@@ -59,6 +59,7 @@ export function createTitleSearch({ courses, departmentIndex, getPopularity }) {
     const subjectWordCount = words.filter(isSubjectWord).length;
     const matches = [];
     for (const title of listCandidateTitles(queryWords)) {
+      const bonus = title.allWords.join(' ') === queryText ? EXACT_TITLE_BONUS : 0;
       for (const alignment of alignTitle(queryWords, title)) {
         const { course, coverage } = alignment;
         if (depts?.has(course.dept) === false) continue;
@@ -68,7 +69,7 @@ export function createTitleSearch({ courses, departmentIndex, getPopularity }) {
           confidence +
           COVERAGE_WEIGHT * coverage +
           POPULARITY_WEIGHT * getPopularity(course) +
-          (title.text === queryText ? EXACT_TITLE_BONUS : 0);
+          bonus;
         matches.push({ course, confidence, coverage, score });
       }
     }

@@ -18,6 +18,11 @@ function memoize(memoMethod) {
   return (text) => cache.memo(text);
 }
 
+/** The word list lacks names, so "american" beside "america" would otherwise look like a typo. */
+function isInflection(text, word) {
+  return text === `${word}s` || (word.endsWith('a') && text === `${word}n`);
+}
+
 /** Indexes titleWords, the Set of distinct words in a school's titles. */
 export function createVocabulary(titleWords) {
   const wordTree = new SearchableMap();
@@ -57,7 +62,7 @@ export function createVocabulary(titleWords) {
       text.length >= MINIMUM_TYPO_LENGTH &&
       !isKnownWord(text) &&
       !hasPrefix(text) &&
-      listNeighbors(text).some((neighbor) => `${neighbor}s` !== text)
+      listNeighbors(text).some((neighbor) => !isInflection(text, neighbor))
     );
   }
 

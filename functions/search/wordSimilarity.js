@@ -14,7 +14,7 @@ export const DERIVED_SIMILARITY = 0.8;
 
 const MINIMUM_ROOT_LENGTH = 5;
 const DERIVATION_SUFFIX =
-  /^(e|y|al|ial|ural|ure|ic|ical|ically|ing|[lmnt]ing|ed|er|or|ory|ism|ist|ion|ional|ation|ational|ive|ment|mental|ity|ce|t|n|an|ian|ese|ship)?$/;
+  /^(e|y|al|ial|ural|ure|ic|ical|ically|ing|[lmnt]ing|ed|er|or|ory|ism|ist|ion|ional|ation|ational|ive|ivity|ment|mental|ity|ce|t|n|an|ian|ese|ship)?$/;
 
 function singularize(word) {
   if (word.length <= 3 || /(ss|us|is|[^aeiou]ys)$/.test(word)) return word;
@@ -71,10 +71,11 @@ function createWholeWord(text) {
 /** Returns the properties of text that calculateSimilarity compares. */
 export function analyzeWord(text) {
   const singular = singularize(text);
-  const meanings = ABBREVIATIONS.get(text) ?? ABBREVIATIONS.get(singular) ?? [];
+  const tableKey = ABBREVIATIONS.has(text) ? text : singular;
+  const meanings = ABBREVIATIONS.get(tableKey) ?? [];
   const mayBeAbbreviation =
     meanings.length === 0 && text.length > 1 && !isEnglishWord(text) && !startsWithDigit(text);
-  const isAmbiguous = AMBIGUOUS_ABBREVIATIONS.has(text) || AMBIGUOUS_ABBREVIATIONS.has(singular);
+  const isAmbiguous = AMBIGUOUS_ABBREVIATIONS.has(tableKey);
   const isContraction = mayBeAbbreviation && /^.[^aeiou]{2,}$/.test(text);
   return {
     text,
