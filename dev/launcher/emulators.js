@@ -4,7 +4,12 @@ import { createInterface } from 'node:readline';
 
 import { LOOPBACK_HOST, readRootJsonFile, ROOT_DIRECTORY } from './environment.js';
 import { LauncherError } from './launcherError.js';
-import { signalProcessGroup, startSubprocess, waitUnlessAborted } from './subprocesses.js';
+import {
+  signalProcessGroup,
+  startSubprocess,
+  waitForGroupExit,
+  waitUnlessAborted,
+} from './subprocesses.js';
 
 export const PROJECT_ID = 'demo-gradeline';
 
@@ -18,7 +23,7 @@ export const FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${CONFIG.emulators.fire
 const START_TIMEOUT_MS = 300_000;
 const READY_OUTPUT = 'All emulators ready';
 const LOAD_FAILURE_OUTPUT = 'Failed to load function definition';
-const RETAINED_LINE_COUNT = 30;
+const RETAINED_LINE_COUNT = 20;
 
 export function listEmulatorListeners(host = LOOPBACK_HOST) {
   return [
@@ -87,12 +92,16 @@ export async function startEmulators({ host, signal }) {
   try {
     await waitUnlessAborted(ready, signal);
     const javaProcessId = await fetchJavaProcessId();
+    // The CLI keeps running when a signal ends Java.
+    const javaExitError = waitForGroupExit(javaProcessId).then(
+      () => new LauncherError('The Firestore emulator exited. See firestore-debug.log.'),
+    );
     async function stop() {
       await firebaseCli.stop();
       // Java leads its own process group, so it outlives a CLI that crashed or was killed.
       signalProcessGroup(javaProcessId, 'SIGKILL');
     }
-    return { exitError, stop };
+    return { exitError: Promise.race([exitError, javaExitError]), stop };
   } catch (error) {
     await firebaseCli.stop();
     throw error;

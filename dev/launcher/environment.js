@@ -15,6 +15,8 @@ export const OFFLINE_ENVIRONMENT = {
   EXPO_UNSTABLE_HEADLESS: '1',
   METADATA_SERVER_DETECTION: 'none',
   NO_UPDATE_NOTIFIER: '1',
+  // The Functions emulator asks npm for the latest SDK version, and waits 10 s when offline.
+  npm_config_offline: 'true',
 };
 
 export function readRootJsonFile(fileName) {

@@ -40,7 +40,7 @@ function runExpo({ isLan, signal }) {
   console.log(`\nBrowser preview: http://localhost:${EXPO_PORT}`);
   console.log(
     isLan
-      ? 'Phone: open the project in Expo Go. Anyone on this network can read and write the emulators.'
+      ? 'Phone: scan the QR code to open Expo Go. Anyone on this network can read and write the emulators.'
       : 'Phone: restart with "npm run dev -- --lan".',
   );
   console.log('Ctrl-C stops everything.\n');
@@ -49,6 +49,8 @@ function runExpo({ isLan, signal }) {
     command: process.execPath,
     args: [EXPO_CLI_PATH, 'start', '--port', String(EXPO_PORT), isLan ? '--lan' : '--localhost'],
     cwd: path.join(ROOT_DIRECTORY, 'dev'),
+    // Headless mode hides the QR code that a phone scans.
+    environment: isLan ? { EXPO_UNSTABLE_HEADLESS: '0' } : {},
     signal,
   });
 }

@@ -5,15 +5,23 @@ import { OFFLINE_ENVIRONMENT, ROOT_DIRECTORY } from './environment.js';
 import { LauncherError } from './launcherError.js';
 
 const STOP_TIMEOUT_MS = 10_000;
+const POLL_INTERVAL_MS = 500;
 
-/** Sends signalName to every process in the group that processId leads, if any is left. */
+/** Sends signalName to every process in the group that processId leads. Returns false if none is left. */
 export function signalProcessGroup(processId, signalName) {
   try {
     process.kill(-processId, signalName);
+    return true;
   } catch (error) {
     // macOS reports EPERM for a group that holds only zombie processes.
     if (error.code !== 'ESRCH' && error.code !== 'EPERM') throw error;
+    return false;
   }
+}
+
+/** Resolves once the group is empty. For a process that is not a child, and so emits no exit event. */
+export async function waitForGroupExit(processId) {
+  while (signalProcessGroup(processId, 0)) await delay(POLL_INTERVAL_MS, undefined, { ref: false });
 }
 
 /**
@@ -24,10 +32,11 @@ export function startSubprocess({
   command,
   args,
   cwd = ROOT_DIRECTORY,
+  environment = {},
   stdio = 'inherit',
   stopTimeoutMs = STOP_TIMEOUT_MS,
 }) {
-  const env = { ...OFFLINE_ENVIRONMENT, ...process.env };
+  const env = { ...OFFLINE_ENVIRONMENT, ...environment, ...process.env };
   const child = spawn(command, args, { cwd, env, stdio, detached: true });
   const exit = new Promise((resolve) => {
     child.once('error', (error) => {

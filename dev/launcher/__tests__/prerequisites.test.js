@@ -1,32 +1,27 @@
 import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
+
+import { setUpTemporaryDirectory } from '../../../testing/temporaryDirectoryFixture.js';
 
 const JAVA_17 = `echo 'openjdk version "17.0.9" 2023-10-17' >&2`;
 const FIREBASE_14 = 'echo 14.27.0';
 
-let binDirectory;
-
-beforeEach(async () => {
-  binDirectory = await mkdtemp(path.join(tmpdir(), 'gradeline-test-'));
-});
-
-afterEach(() => rm(binDirectory, { recursive: true }));
+const getBinDirectory = setUpTemporaryDirectory();
 
 /** Runs the check in a process whose PATH holds only `programs`, given as shell scripts by name. */
 async function runCheck(programs, listeners = []) {
   for (const [name, script] of Object.entries(programs)) {
-    await writeFile(path.join(binDirectory, name), `#!/bin/sh\n${script}\n`, { mode: 0o755 });
+    await writeFile(path.join(getBinDirectory(), name), `#!/bin/sh\n${script}\n`, { mode: 0o755 });
   }
   const source = `
     import { checkPrerequisites } from '${new URL('../prerequisites.js', import.meta.url)}';
     import { runScript } from '${new URL('../runScript.js', import.meta.url)}';
     await runScript(() => checkPrerequisites(${JSON.stringify(listeners)}));`;
   return spawnSync(process.execPath, ['--input-type=module', '--eval', source], {
-    env: { PATH: binDirectory },
+    env: { PATH: getBinDirectory() },
     encoding: 'utf8',
   });
 }

@@ -1,7 +1,12 @@
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 
-import { runSubprocess, runSubprocesses, startSubprocess } from '../subprocesses.js';
+import {
+  runSubprocess,
+  runSubprocesses,
+  startSubprocess,
+  waitForGroupExit,
+} from '../subprocesses.js';
 
 const { signal: inactiveSignal } = new AbortController();
 
@@ -32,6 +37,14 @@ test('stop kills a subprocess that ignores SIGTERM', async () => {
   await stop();
 
   expect((await exit).description).toBe('ended on SIGKILL');
+});
+
+test('waitForGroupExit resolves only after the process has exited', async () => {
+  const { child } = startSubprocess(defineShellCommand('Java', 'sleep 0.1'));
+
+  await waitForGroupExit(child.pid);
+
+  expect(child.exitCode).toBe(0);
 });
 
 test('names a command that cannot start', async () => {
