@@ -12,6 +12,14 @@ const countFields = {
 };
 const gpaFields = { gpa: nullableNumber, gpaSource: nullableString };
 
+/** An array schema that drops an invalid item, so that it does not take the others with it. */
+export function createTolerantArraySchema(itemSchema) {
+  return v.pipe(
+    v.array(v.fallback(v.nullable(itemSchema), null)),
+    v.filterItems((item) => item !== null),
+  );
+}
+
 export const schoolSchema = v.object({
   id: v.string(),
   name: v.string(),
@@ -32,7 +40,7 @@ export const schoolSchema = v.object({
   searchIndex: v.object({ version: v.string() }),
 });
 
-export const schoolListSchema = v.array(schoolSchema);
+export const schoolListSchema = createTolerantArraySchema(schoolSchema);
 
 export const departmentListSchema = v.array(
   v.object({

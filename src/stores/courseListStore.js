@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { courseSummarySchema } from '../storage/documentSchemas.js';
+import { courseSummarySchema, createTolerantArraySchema } from '../storage/documentSchemas.js';
 
 import { createPersistedStore } from './createPersistedStore.js';
 
@@ -8,12 +8,7 @@ export const MAXIMUM_SAVED_COURSE_COUNT = 200;
 const MAXIMUM_RECENT_COURSE_COUNT = 20;
 
 const listedCourseSchema = v.object({ ...courseSummarySchema.entries, schoolId: v.string() });
-
-// A corrupt item is dropped alone, so that it does not take the other saved courses with it.
-const courseListSchema = v.pipe(
-  v.array(v.fallback(v.nullable(listedCourseSchema), null)),
-  v.filterItems((course) => course !== null),
-);
+const courseListSchema = createTolerantArraySchema(listedCourseSchema);
 
 const { useStore, loadState, updateState } = createPersistedStore(
   'courseLists',

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import * as v from 'valibot';
 
 import { CACHE_BUDGET_BYTES, MAXIMUM_ENTRY_BYTES, createDocumentCache } from '../documentCache.js';
