@@ -15,7 +15,10 @@ const RENDER_DELAY_MS = 120;
 export async function captureState(page, stateName, outputDirectory) {
   async function writeScreenshot(variantName) {
     await page.waitForTimeout(RENDER_DELAY_MS);
-    await page.screenshot({ path: path.join(outputDirectory, `${stateName}.${variantName}.png`) });
+    await page.screenshot({
+      path: path.join(outputDirectory, `${stateName}.${variantName}.png`),
+      animations: 'disabled',
+    });
   }
 
   await page.mouse.move(0, 0);
