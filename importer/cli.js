@@ -59,7 +59,7 @@ async function importWithProgressBar(parameters) {
     return await importSchool({ ...parameters, onProgress });
   } catch (error) {
     if (!(error instanceof ImportError)) throw error;
-    throw new ImportError([...error.problems, '', 'The import stopped. Nothing was written.']);
+    throw new ImportError(['The import stopped. Nothing was written.', ...error.problems]);
   } finally {
     bar.stop();
   }

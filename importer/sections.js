@@ -7,7 +7,15 @@ export function countStudents(counts) {
   return countGraded(counts) + counts.other;
 }
 
+export function getDepartmentKey({ dept }) {
+  return dept.toUpperCase();
+}
+
+export function removeLeadingZeros(code) {
+  return code[0] === '0' ? code.replace(/^0+(?=\d)/, '') : code;
+}
+
 /** Identifies a course. Leading zeros are ignored because spreadsheets drop them on saving. */
-export function getCourseKey({ dept, number }) {
-  return `${dept}\t${number[0] === '0' ? number.replace(/^0+(?=\d)/, '') : number}`;
+export function getCourseKey(course) {
+  return `${getDepartmentKey(course)}\t${removeLeadingZeros(course.number)}`;
 }

@@ -3,9 +3,10 @@ import { countGraded, sumCounts } from '@gradeline/domain/gradeCounts';
 import { compareTermLabels } from '@gradeline/domain/terms';
 
 import { groupBy } from '../collections.js';
-import { countStudents, getCourseKey } from '../sections.js';
+import { countStudents, getCourseKey, getDepartmentKey } from '../sections.js';
 
 import { buildCourse } from './buildCourse.js';
+import { chooseSpelling } from './chooseSpelling.js';
 import { resolveInstructors } from './resolveInstructors.js';
 
 const POPULAR_SUBJECT_COUNT = 7;
@@ -69,21 +70,36 @@ function buildSchool(courses, profile) {
  * Returns `{ catalog: { school, departments, courses }, instructors }`; instructors is private.
  */
 export function buildCatalog({ profile, sections, storedInstructors, getCourseId }) {
-  const storedInstructorsByDept = groupBy(storedInstructors, (instructor) => instructor.dept);
+  const storedInstructorsByDept = groupBy(storedInstructors, getDepartmentKey);
+  const departmentNames = new Map(
+    Object.entries(profile.departmentNames).map(([dept, name]) => [
+      getDepartmentKey({ dept }),
+      name,
+    ]),
+  );
   const enrolledSections = sections.filter((section) => countStudents(section) > 0);
   const courses = [];
   const instructors = new Set();
-  for (const [dept, departmentSections] of groupBy(enrolledSections, (section) => section.dept)) {
+  for (const [departmentKey, departmentSections] of groupBy(enrolledSections, getDepartmentKey)) {
+    const dept = chooseSpelling(departmentSections.map((section) => section.dept));
+    const deptName = departmentNames.get(departmentKey) ?? null;
     const instructorsBySpelling = resolveInstructors({
-      dept,
+      dept: departmentKey,
       spellings: new Set(departmentSections.map((section) => section.instructor ?? '')),
-      storedInstructors: storedInstructorsByDept.get(dept) ?? [],
+      storedInstructors: storedInstructorsByDept.get(departmentKey) ?? [],
       profile,
     });
     for (const instructor of instructorsBySpelling.values()) instructors.add(instructor);
     for (const [courseKey, courseSections] of groupBy(departmentSections, getCourseKey)) {
       const id = getCourseId(courseKey);
-      const course = buildCourse({ id, sections: courseSections, instructorsBySpelling, profile });
+      const course = buildCourse({
+        id,
+        dept,
+        deptName,
+        sections: courseSections,
+        instructorsBySpelling,
+        profile,
+      });
       if (course) courses.push(course);
     }
   }

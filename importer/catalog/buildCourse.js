@@ -50,7 +50,14 @@ function listInstructors(sections, gradeGroups, instructorsBySpelling) {
 }
 
 /** Returns the course document for one course's sections, or null when it is too small to list. */
-export function buildCourse({ id, sections: unsortedSections, instructorsBySpelling, profile }) {
+export function buildCourse({
+  id,
+  dept,
+  deptName,
+  sections: unsortedSections,
+  instructorsBySpelling,
+  profile,
+}) {
   const sourceTotal = sumCounts(unsortedSections);
   const sourceGradedCount = countGraded(sourceTotal);
   if (Math.max(sourceGradedCount, sourceTotal.other) < MINIMUM_GROUP_SIZE) return null;
@@ -60,12 +67,12 @@ export function buildCourse({ id, sections: unsortedSections, instructorsBySpell
     sections.map((section) => resolveSection(section, instructorsBySpelling, profile.hasGpa)),
   ).sort((first, second) => getOrdinal(first.coveredTerms[0]) - getOrdinal(second.coveredTerms[0]));
   const total = sumCounts(gradeGroups);
-  const { dept, number } = maxBy(sections, (section) => section.number.length);
+  const { number } = maxBy(sections, (section) => section.number.length);
   return {
     id,
     schoolId: profile.id,
     dept,
-    deptName: profile.departmentNames[dept] ?? null,
+    deptName,
     number,
     codeNormalized: normalizeCourseCode({ dept, number }),
     ...chooseTitle(sections),

@@ -8,9 +8,11 @@ import { countStudents } from '../sections.js';
 const MINIMUM_OTHER_TITLE_SHARE = 0.2;
 const MINIMUM_ROTATING_TITLE_COUNT = 3;
 
+// A final single letter labels a cohort, as in "Auditing A" and "Auditing B".
 function normalizeTitle(title) {
   return title
     .toLowerCase()
+    .replace(/(?<=\S{2}) [a-h]$/, '')
     .replaceAll('&', 'and')
     .replace(/[^\p{L}\d]/gu, '');
 }

@@ -9,25 +9,24 @@ export function splitWords(text) {
     .filter(Boolean);
 }
 
-function splitSurname(spelling, isSurnameFirst) {
+function splitSurname(spelling) {
   const commaIndex = spelling.indexOf(',');
   const afterComma = commaIndex === -1 ? [] : splitWords(spelling.slice(commaIndex));
   if (afterComma.some((word) => !GENERATION_SUFFIXES.includes(word))) {
     return { surnames: splitWords(spelling.slice(0, commaIndex)), givenNames: afterComma };
   }
   const words = splitWords(spelling);
-  if (isSurnameFirst) return { surnames: words.slice(0, 1), givenNames: words.slice(1) };
   const surnameIndex = GENERATION_SUFFIXES.includes(words.at(-1)) ? -2 : -1;
   return { surnames: words.slice(surnameIndex), givenNames: words.slice(0, surnameIndex) };
 }
 
 /**
- * Parses "Last, First M", "First M Last" or, with isSurnameFirst, "LAST F M".
- * Spellings that differ only by case or punctuation have the same `key`. Only spellings with the
- * same `baseKey` can differ by a middle name alone; a first initial gives no shared baseKey.
+ * Parses "Last, First M" or "First M Last". Spellings that differ only by case or punctuation have
+ * the same `key`. Spellings that also differ in their middle names have the same `baseKey`, unless
+ * an initial stands first or last, as in "W. Tarn" or "TARN W K".
  */
-export function parseInstructorName(spelling, isSurnameFirst) {
-  const { surnames, givenNames } = splitSurname(spelling, isSurnameFirst);
+export function parseInstructorName(spelling) {
+  const { surnames, givenNames } = splitSurname(spelling);
   // Initials stay delimited, so that "Paul A" differs from "Paula" while "Wei Lun" equals "Wei-Lun".
   const key = [...givenNames, ...surnames]
     .map((word) => (word.length === 1 ? `.${word}.` : word))
@@ -35,9 +34,10 @@ export function parseInstructorName(spelling, isSurnameFirst) {
   const [firstName = '', ...middleNames] = givenNames;
   const middleWords = middleNames.filter((word) => !GENERATION_SUFFIXES.includes(word));
   const suffixes = middleNames.filter((word) => GENERATION_SUFFIXES.includes(word));
+  const hasFullNames = firstName.length > 1 && surnames.join('').length > 1;
   return {
     key,
-    baseKey: firstName.length > 1 ? `${firstName} ${[...surnames, ...suffixes].join('')}` : key,
+    baseKey: hasFullNames ? `${firstName} ${[...surnames, ...suffixes].join('')}` : key,
     middleNames: middleWords,
   };
 }

@@ -1,5 +1,6 @@
 import { compareStrings, groupBy, maxBy } from '../collections.js';
 
+import { chooseSpelling } from './chooseSpelling.js';
 import { hashText } from './ids.js';
 import { isAbbreviationOf, parseInstructorName, splitWords } from './instructorNames.js';
 
@@ -27,10 +28,10 @@ function getPlaceholderKey(spelling) {
 }
 
 /** Returns one name per key, each with all of its spellings. */
-function parseNames(spellings, profile) {
+function parseNames(spellings) {
   const parsedNames = spellings.map((spelling) => ({
     spelling,
-    ...parseInstructorName(spelling, profile.isSurnameFirst),
+    ...parseInstructorName(spelling),
   }));
   return [...groupBy(parsedNames, (name) => name.key).values()].map((variants) => ({
     // "Wei-Lun" shows that "Lun" in "Wei Lun" is not a middle name.
@@ -51,40 +52,35 @@ function clusterNames(names) {
   });
 }
 
-function chooseDisplayName(spellings) {
-  return maxBy(spellings, (spelling) =>
-    Number(/\p{Lu}/u.test(spelling) && /\p{Ll}/u.test(spelling)),
-  );
-}
-
 /**
  * Returns the stored instructor that a cluster continues: the one first stored under one of its
  * names or, when a corrected file dropped that name, under a longer or shorter form of it.
  */
 function findStoredInstructor({ fullestName, cluster, namesakes, storedNames }) {
-  const isCurrent = (stored, names) => names.some((name) => name.key === stored.key);
   const isCompatible = (stored, name) =>
     isAbbreviationOf(stored, name) || isAbbreviationOf(name, stored);
   return (
     storedNames.byKey.get(fullestName.key) ??
     cluster.map((name) => storedNames.byKey.get(name.key)).find(Boolean) ??
-    (storedNames.byBaseKey.get(fullestName.baseKey) ?? []).find(
-      (stored) =>
-        !isCurrent(stored, namesakes) &&
-        namesakes.every((name) => isCompatible(stored, name) === cluster.includes(name)),
+    (storedNames.droppedByBaseKey.get(fullestName.baseKey) ?? []).find((stored) =>
+      namesakes.every((name) => isCompatible(stored, name) === cluster.includes(name)),
     )
   );
 }
 
-function indexStoredNames(storedInstructors, profile) {
+function indexStoredNames(storedInstructors, currentNames) {
+  const currentKeys = new Set(currentNames.map((name) => name.key));
   const names = storedInstructors.map(({ id, originalName }) => ({
     id,
     originalName,
-    ...parseInstructorName(originalName, profile.isSurnameFirst),
+    ...parseInstructorName(originalName),
   }));
   return {
     byKey: new Map(names.map((name) => [name.key, name])),
-    byBaseKey: groupBy(names, (name) => name.baseKey),
+    droppedByBaseKey: groupBy(
+      names.filter((name) => !currentKeys.has(name.key)),
+      (name) => name.baseKey,
+    ),
   };
 }
 
@@ -100,9 +96,9 @@ export function resolveInstructors({ dept, spellings, storedInstructors, profile
   const realSpellings = [...spellings]
     .filter((spelling) => !placeholderKeys.has(getPlaceholderKey(spelling)))
     .sort(compareStrings);
-  const storedNames = indexStoredNames(storedInstructors, profile);
+  const names = parseNames(realSpellings);
+  const storedNames = indexStoredNames(storedInstructors, names);
   const instructorsBySpelling = new Map();
-  const names = parseNames(realSpellings, profile);
   for (const namesakes of groupBy(names, (name) => name.baseKey).values()) {
     for (const [fullestName, cluster] of clusterNames(namesakes)) {
       const stored = findStoredInstructor({ fullestName, cluster, namesakes, storedNames });
@@ -110,7 +106,7 @@ export function resolveInstructors({ dept, spellings, storedInstructors, profile
         id: stored?.id ?? hashText(`${profile.id}\t${dept}\t${fullestName.key}`),
         schoolId: profile.id,
         dept,
-        displayName: chooseDisplayName(fullestName.spellings),
+        displayName: chooseSpelling(fullestName.spellings),
         originalName: stored?.originalName ?? fullestName.spelling,
       };
       for (const spelling of cluster.flatMap((name) => name.spellings)) {

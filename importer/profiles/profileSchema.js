@@ -3,6 +3,7 @@ import { SEASONS } from '@gradeline/domain/terms';
 import * as v from 'valibot';
 
 import { ImportError } from '../ImportError.js';
+import { findGradeSymbolProblems } from '../records/gradeSymbols.js';
 
 const STANDARD_COLUMNS = {
   dept: 'dept',
@@ -118,7 +119,6 @@ const ProfileSchema = v.strictObject({
   seasons: v.optional(v.record(Text, v.picklist(SEASONS)), {}),
   deduplicateIdenticalRows: v.optional(v.boolean(), false),
   placeholderInstructors: TextList,
-  isSurnameFirst: v.optional(v.boolean(), false),
   ignoredGpaFiles: v.optional(v.array(Pattern), []),
   ignoredGpaTerms: v.optional(v.array(TermLabel), []),
   transformCell: v.optional(v.function()),
@@ -135,8 +135,11 @@ function describeIssue(issue) {
 /** Validates a profile and fills in the defaults, which describe the standard format. */
 export function parseProfile(input, profileName) {
   const result = v.safeParse(ProfileSchema, input);
-  if (!result.success) {
-    throw new ImportError(result.issues.map((issue) => `${profileName}: ${describeIssue(issue)}`));
+  const problems = result.success
+    ? findGradeSymbolProblems(result.output)
+    : result.issues.map(describeIssue);
+  if (problems.length > 0) {
+    throw new ImportError(problems.map((problem) => `${profileName}: ${problem}`));
   }
-  return { shortName: result.output.name, ...result.output };
+  return { ...result.output, shortName: result.output.shortName ?? result.output.name };
 }

@@ -1,76 +1,10 @@
-import { countGraded, createCounts } from '@gradeline/domain/gradeCounts';
+import { countGraded } from '@gradeline/domain/gradeCounts';
 import { formatTermLabel } from '@gradeline/domain/terms';
 
-import { memoize } from '../collections.js';
 import { countStudents } from '../sections.js';
 
-import {
-  CellError,
-  normalizeName,
-  parseCount,
-  parseCourseCode,
-  parseCourseNumber,
-  parseDepartment,
-  parseFirstInstructor,
-  parseGpa,
-  parseText,
-  quoteValue,
-} from './cellValues.js';
-import { describeMergedGrade, isMergedGrade, mapGradeSymbols } from './readHeader.js';
-import { parseTerm, parseYear } from './termSpellings.js';
-
-const MASKED = Symbol('masked');
-
-function parseEmptyCell(value) {
-  if (value.trim() === '') return null;
-  throw new CellError(`is not mapped and must be empty, got ${quoteValue(value)}`);
-}
-
-function createGradeSymbolParser(profile) {
-  const countFields = mapGradeSymbols(profile);
-  const ignoredSymbols = profile.ignoredGrades.map(normalizeName);
-  return (value) => {
-    const symbol = normalizeName(value);
-    if (isMergedGrade(symbol)) throw new CellError(`value ${describeMergedGrade(value)}`);
-    if (ignoredSymbols.includes(symbol)) return { symbol, countField: null };
-    if (countFields.has(symbol)) return { symbol, countField: countFields.get(symbol) };
-    throw new CellError(
-      `has the unknown grade ${quoteValue(value)}. Add it to "grades" or "ignoredGrades" in the profile.`,
-    );
-  };
-}
-
-/** Returns a parser per field. They are memoized because cell values repeat heavily. */
-export function createCellParsers(profile) {
-  const maskValues = profile.maskValues.map(normalizeName);
-  const allowMask = (parse) => (value) =>
-    maskValues.includes(normalizeName(value)) ? MASKED : parse(value);
-  const parsers = {
-    dept: (value) => parseDepartment(value, profile),
-    number: parseCourseNumber,
-    courseCode: (value) => parseCourseCode(value, profile),
-    title: parseText,
-    term: (value) => parseTerm(value, profile),
-    year: parseYear,
-    section: (value) =>
-      parseText(value)
-        .toUpperCase()
-        .replace(/^0+(?=\d)|\.0$/g, ''),
-    sectionType: parseText,
-    instructor: parseFirstInstructor,
-    instructorFirstName: parseFirstInstructor,
-    gpa: allowMask(parseGpa),
-    grade: createGradeSymbolParser(profile),
-    count: allowMask(parseCount),
-    total: allowMask(parseCount),
-    gradedTotal: allowMask(parseCount),
-    mask: allowMask((value) => {
-      if (value.trim() === '') return null;
-      throw new CellError(`must be empty or one of "maskValues", got ${quoteValue(value)}`);
-    }),
-  };
-  return Object.fromEntries(Object.entries(parsers).map(([name, parse]) => [name, memoize(parse)]));
-}
+import { MASKED, parseEmptyCell } from './cellParsers.js';
+import { CellError } from './cellValues.js';
 
 /** Turns the rows of one table into sections and reports every unreadable cell. */
 export class RowParser {
@@ -120,7 +54,12 @@ export class RowParser {
       termLabel: fieldColumns.term ? this.#readTermLabel() : this.#fileNameTerm,
       instructor: this.#readInstructor(),
       publishedGpa: gpa === MASKED ? null : gpa,
-      ...createCounts(),
+      a: 0,
+      b: 0,
+      c: 0,
+      d: 0,
+      f: 0,
+      other: 0,
     };
     const row = {
       section,

@@ -26,7 +26,7 @@ function cleanText(value) {
     .replace(/[\u00AD\u200B\u200E\u200F\u2060\uFEFF]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
-    .normalize('NFC');
+    .normalize('NFKC');
 }
 
 export function parseText(value, maximumLength = MAXIMUM_TEXT_LENGTH) {
@@ -35,6 +35,11 @@ export function parseText(value, maximumLength = MAXIMUM_TEXT_LENGTH) {
     throw new CellError(`must have at most ${maximumLength} characters, got ${quoteValue(text)}`);
   }
   return text;
+}
+
+/** Parses an identifier that may be numeric. Data frame exports write 140 as "140.0". */
+export function parseCode(value) {
+  return parseText(value, MAXIMUM_CODE_LENGTH).replace(/\.0?$/, '');
 }
 
 /** Parses "14", "14.0" or "1,436". Returns null for a blank cell. */
@@ -58,14 +63,15 @@ export function parseCount(value) {
 export function parseGpa(value) {
   const text = cleanText(value);
   if (ABSENT_GPA_PATTERN.test(text)) return null;
-  if (!/^(\d+|\d*[.,]\d+)$/.test(text)) {
+  if (!/^(\d+|\d*[.,]\d+)(e[+-]?\d+)?$/i.test(text)) {
     throw new CellError(`must be a non-negative number, got ${quoteValue(text)}`);
   }
   return Number(text.replace(',', '.'));
 }
 
 export function parseDepartment(value, { keepDepartmentCase }) {
-  const text = parseText(value, MAXIMUM_CODE_LENGTH);
+  // "Math." and "MATH" are one department.
+  const text = parseText(value, MAXIMUM_CODE_LENGTH).replace(/[\s.-]+$/, '');
   if (!/^[\p{L}\d]/u.test(text)) {
     throw new CellError(`must be a department, got ${quoteValue(text)}`);
   }
@@ -73,9 +79,8 @@ export function parseDepartment(value, { keepDepartmentCase }) {
 }
 
 export function parseCourseNumber(value) {
-  const text = parseText(value, MAXIMUM_CODE_LENGTH);
-  // Data frame exports write the number 140 as "140.0".
-  const number = text.replaceAll(' ', '').replace(/\.0$/, '').toUpperCase();
+  const text = parseCode(value);
+  const number = text.replaceAll(' ', '').toUpperCase();
   if (!/^[A-Z\d][A-Z\d./&-]*$/.test(number)) {
     throw new CellError(`must be a course number, got ${quoteValue(text)}`);
   }
@@ -90,7 +95,7 @@ export function parseCourseCode(value, profile) {
     throw new CellError(`must be a department and a course number, got ${quoteValue(text)}`);
   }
   return {
-    dept: parseDepartment(groups.dept.replace(/[\s-]+$/, ''), profile),
+    dept: parseDepartment(groups.dept, profile),
     number: parseCourseNumber(groups.number),
   };
 }

@@ -3,40 +3,14 @@ import { LETTERS } from '@gradeline/domain/gradeCounts';
 import { ImportError } from '../ImportError.js';
 
 import { normalizeName, PERCENTAGE_REASON, quoteValue } from './cellValues.js';
+import { describeMergedGrade, isMergedGrade, mapGradeSymbols } from './gradeSymbols.js';
 
 const HEADER_SEARCH_ROW_COUNT = 50;
 const MINIMUM_KNOWN_COLUMN_COUNT = 3;
-const MERGED_GRADES_PATTERN = /^[%#]?(d\W?f(\W?w)?|f\W?w)(%|#|s|rate|count|total)?$/;
 const PERCENTAGE_PATTERN = /%|pct|percent|rate$/;
 
 export function isBlankRow(cells) {
   return cells.every((cell) => cell.trim() === '');
-}
-
-/** Returns true for a column name or grade symbol such as "DFW" or "D/F". */
-export function isMergedGrade(name) {
-  return MERGED_GRADES_PATTERN.test(normalizeName(name));
-}
-
-/** Returns a Map from each normalized grade symbol to its counts field, 'a' to 'f' or 'other'. */
-export function mapGradeSymbols(profile) {
-  const countFields = new Map();
-  for (const [countField, symbols = []] of Object.entries(profile.grades)) {
-    for (const symbol of symbols) {
-      if (isMergedGrade(symbol)) {
-        throw new ImportError(`Profile ${profile.id}: ${describeMergedGrade(symbol)}`);
-      }
-      if ((countFields.get(normalizeName(symbol)) ?? countField) !== countField) {
-        throw new ImportError(`Profile ${profile.id}: grade "${symbol}" is mapped twice`);
-      }
-      countFields.set(normalizeName(symbol), countField);
-    }
-  }
-  return countFields;
-}
-
-export function describeMergedGrade(name) {
-  return `"${name}" merges D, F or W, so this source cannot give A to F counts`;
 }
 
 function mapColumnRoles(profile) {

@@ -1,31 +1,32 @@
-import { formatCount } from '@gradeline/domain/formatting';
 import { compareTermLabels } from '@gradeline/domain/terms';
 
 import { ImportError } from '../ImportError.js';
 import { sumBy } from '../collections.js';
 import { MAXIMUM_PROBLEM_COUNT, MAXIMUM_ROW_COUNT } from '../limits.js';
 
-import { createCellParsers, RowParser } from './RowParser.js';
+import { RowParser } from './RowParser.js';
 import { SectionCollector } from './SectionCollector.js';
+import { createCellParsers } from './cellParsers.js';
 import { PERCENTAGE_REASON } from './cellValues.js';
 import { combineGradeRows } from './combineGradeRows.js';
 import { listRecordFiles } from './listRecordFiles.js';
 import { findGpaRejection, isGpaIgnoredInFile } from './publishedGpas.js';
 import { isBlankRow, readHeader } from './readHeader.js';
 import { readTables } from './readTables.js';
+import { assertLineLimit, assertRowLimit } from './rowLimit.js';
 import { arePercentages } from './suspectCounts.js';
 import { findFileNameTerm } from './termSpellings.js';
 
 class RecordsReader {
   problems = [];
-  skippedSheetNames = [];
+  skippedTableNames = [];
   rowCount = 0;
   maskedRowCount = 0;
   ignoredGpaCounts = { byProfile: 0, noLetterGrades: 0, implausible: 0 };
   collector;
   #profile;
   #parsers;
-  #remainingRowCount = MAXIMUM_ROW_COUNT;
+  #tableRowCount = 0;
 
   constructor(profile) {
     this.#profile = profile;
@@ -34,18 +35,13 @@ class RecordsReader {
   }
 
   get shouldStop() {
-    return this.problems.length > MAXIMUM_PROBLEM_COUNT || this.#remainingRowCount < 0;
+    return this.problems.length > MAXIMUM_PROBLEM_COUNT || this.#tableRowCount > MAXIMUM_ROW_COUNT;
   }
 
   async readFile(file) {
-    const tables = await readTables(file, this.#profile, this.#remainingRowCount);
-    this.#remainingRowCount -= sumBy(tables, (table) => table.rows.length);
-    if (this.#remainingRowCount < 0) {
-      throw new ImportError(
-        `${file.name}: the import has more than the limit of ${formatCount(MAXIMUM_ROW_COUNT)} ` +
-          'rows. Import fewer terms at a time.',
-      );
-    }
+    const tables = await readTables(file, this.#profile);
+    this.#tableRowCount += sumBy(tables, (table) => table.rows.length);
+    assertRowLimit(this.#tableRowCount, file.name);
     const headers = tables.map((table) => readHeader(table, this.#profile));
     if (headers.every((header) => header === null)) {
       throw new ImportError(
@@ -55,7 +51,7 @@ class RecordsReader {
     }
     tables.forEach((table, index) => {
       if (headers[index]) this.#readTable(file, table, headers[index]);
-      else if (!table.rows.every(isBlankRow)) this.skippedSheetNames.push(table.name);
+      else if (!table.rows.every(isBlankRow)) this.skippedTableNames.push(table.name);
     });
   }
 
@@ -91,7 +87,7 @@ class RecordsReader {
       this.collector.addRow(row, table.name, reportProblem);
     }
     if (this.problems.length > previousProblemCount) return;
-    if (this.rowCount === previousRowCount) this.skippedSheetNames.push(table.name);
+    if (this.rowCount === previousRowCount) this.skippedTableNames.push(table.name);
 
     const sections = this.collector.sections.slice(previousSectionCount);
     if (arePercentages(sections)) {
@@ -137,6 +133,7 @@ class RecordsReader {
  */
 export async function readRecords(recordsDirectory, profile, onProgress) {
   const { files, skippedNames } = await listRecordFiles(recordsDirectory);
+  await assertLineLimit(files);
   const reader = new RecordsReader(profile);
   for (const [index, file] of files.entries()) {
     if (reader.shouldStop) break;
@@ -161,7 +158,7 @@ export async function readRecords(recordsDirectory, profile, onProgress) {
     termLabels: collector.termLabels.sort(compareTermLabels),
     statistics: {
       fileCount: files.length,
-      skippedNames: [...skippedNames, ...reader.skippedSheetNames],
+      skippedNames: [...skippedNames, ...reader.skippedTableNames],
       rowCount: reader.rowCount,
       maskedRowCount: reader.maskedRowCount,
       repeatedRowCount: collector.repeatedRowCount,

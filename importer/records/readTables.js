@@ -9,7 +9,7 @@ import { ImportError } from '../ImportError.js';
 // The decoder yields U+FFFD for invalid bytes, and NUL for UTF-16 without a byte order mark.
 const UNDECODABLE_PATTERN = /[\uFFFD\0]/;
 
-function parseDelimitedText(file, bytes, profile, rowLimit) {
+function parseDelimitedText(file, bytes, profile) {
   const text = legacyHookDecode(bytes, profile.encoding).replace(/\r\n?/g, '\n');
   const undecodableIndex = text.search(UNDECODABLE_PATTERN);
   if (undecodableIndex !== -1) {
@@ -19,10 +19,10 @@ function parseDelimitedText(file, bytes, profile, rowLimit) {
         'as UTF-8, or set "encoding" in the profile, for example to "windows-1252".',
     );
   }
-  const { data, errors } = Papa.parse(text, {
+  // Papa Parse would count the final line end as a one-cell row when it guesses the separator.
+  const { data, errors } = Papa.parse(text.replace(/(?<!\n)\n+$/, ''), {
     delimiter: profile.delimiter,
     newline: '\n',
-    preview: rowLimit + 1,
   });
   const quoteError = errors.find((error) => error.type === 'Quotes');
   if (quoteError) {
@@ -46,11 +46,11 @@ async function parseWorkbook(file, bytes) {
 
 /**
  * Returns one `{ name, rows: string[][] }` per sheet. Empty rows are kept, so an index plus 1 is
- * the row number that a spreadsheet shows. Text is parsed no further than one row past rowLimit.
+ * the row number that a spreadsheet shows.
  */
-export async function readTables(file, profile, rowLimit) {
+export async function readTables(file, profile) {
   const bytes = await readFile(file.filePath);
   return file.extension === '.xlsx'
     ? parseWorkbook(file, bytes)
-    : parseDelimitedText(file, bytes, profile, rowLimit);
+    : parseDelimitedText(file, bytes, profile);
 }

@@ -5,6 +5,7 @@ import { compareTermLabels } from '@gradeline/domain/terms';
 import { compareStrings, groupBy } from '../collections.js';
 import { countStudents, getCourseKey } from '../sections.js';
 
+const COUNT_FIELDS = [...LETTERS, 'other'];
 // Twelve independent counts are all even about once in 4,000 times.
 const MINIMUM_SHARED_FACTOR_COUNT = 12;
 const MINIMUM_PERCENTAGE_ROW_COUNT = 10;
@@ -18,16 +19,16 @@ function findSharedFactor(sections) {
   let factor = 0;
   let nonzeroCount = 0;
   for (const section of sections) {
-    for (const letter of LETTERS) {
-      factor = calculateGcd(factor, section[letter]);
-      if (section[letter] > 0) nonzeroCount += 1;
+    for (const countField of COUNT_FIELDS) {
+      factor = calculateGcd(factor, section[countField]);
+      if (section[countField] > 0) nonzeroCount += 1;
     }
     if (factor === 1) return null;
   }
   return nonzeroCount >= MINIMUM_SHARED_FACTOR_COUNT ? factor : null;
 }
 
-/** Returns `{ code, termLabel, factor }` for each course-term whose letter counts look multiplied. */
+/** Returns `{ code, termLabel, factor }` for each course-term whose counts look multiplied. */
 export function findSharedFactors(sections) {
   const results = [];
   for (const [termLabel, termSections] of groupBy(sections, (section) => section.termLabel)) {

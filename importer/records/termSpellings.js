@@ -1,6 +1,6 @@
 import { formatTermLabel } from '@gradeline/domain/terms';
 
-import { CellError, normalizeName, parseText, quoteValue } from './cellValues.js';
+import { CellError, normalizeName, parseCode, quoteValue } from './cellValues.js';
 
 const SEASON_SPELLINGS = {
   Winter: ['winter', 'wint', 'win', 'wi'],
@@ -40,9 +40,9 @@ function getProfilePatterns(profile) {
 
 /** Returns a four-digit calendar year, or null for a blank cell. */
 export function parseYear(value) {
-  const text = parseText(value);
+  const text = parseCode(value);
   if (text === '') return null;
-  if (!/^(19|20)\d\d(\.0+)?$/.test(text)) {
+  if (!/^(19|20)\d\d$/.test(text)) {
     throw new CellError(`must give one calendar year such as 2025, got ${quoteValue(text)}`);
   }
   return Number(text);
@@ -50,7 +50,7 @@ export function parseYear(value) {
 
 /** Parses "Fall", "Fall 2024", "2024 Fall Quarter" or "FA24" into `{ term, year | null }`. */
 export function parseTerm(value, profile) {
-  const text = parseText(value);
+  const text = parseCode(value);
   const essentialText = text.replace(FILLER_WORD_PATTERN, '').trim();
   const term = findSeason(text, profile) ?? findSeason(essentialText, profile);
   const parsedTerm = term

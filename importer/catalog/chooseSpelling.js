@@ -1,0 +1,8 @@
+import { compareStrings } from '../collections.js';
+
+/** Chooses among equivalent spellings, whatever their order. Mixed case is preferred. */
+export function chooseSpelling(spellings) {
+  const sortedSpellings = [...new Set(spellings)].sort(compareStrings);
+  const isMixedCase = (spelling) => /\p{Lu}/u.test(spelling) && /\p{Ll}/u.test(spelling);
+  return sortedSpellings.find(isMixedCase) ?? sortedSpellings[0];
+}
