@@ -74,7 +74,7 @@ export const ABBREVIATIONS = new Map([
     psych psyc psy: psychology psychological; pub: public; rehab: rehabilitation
     sci: science scientific scientist; sim: simulation; span: spanish; spec: special
     stat: statistics statistical; std stud: study; theatre: theater; top: topic; trig: trigonometry
-    writ: writing
+    writ: writing; lb: lab laboratory; yr: year
   `),
 ]);
 
@@ -85,8 +85,8 @@ export const SLANG_GROUPS = [
   ['differential equations', 'diffeq', 'diff eq', 'diffy q', 'ode', 'odes'],
   ['partial differential equations', 'pde', 'pdes'],
   ['linear algebra', 'linalg'],
-  ['anatomy physiology', 'a p', 'a and p'],
-  ['electricity magnetism', 'e m', 'e and m'],
+  ['anatomy physiology', 'a&p', 'a p'],
+  ['electricity magnetism', 'e&m', 'e m'],
   ['data structures', 'dsa'],
   ['artificial intelligence', 'ai'],
   ['machine learning', 'ml'],

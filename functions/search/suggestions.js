@@ -2,8 +2,9 @@ import { formatCourseCode } from '@gradeline/domain/courseCodes';
 import { MAXIMUM_QUERY_LENGTH, MINIMUM_QUERY_LENGTH } from '@gradeline/domain/searchQuery';
 
 import { listCodeReadings } from './codeSearch.js';
-import { FILLER_WORDS, NUMERALS } from './lexicon.js';
-import { normalizeText, splitTokens } from './tokenize.js';
+import { ABBREVIATIONS, FILLER_WORDS, NUMERALS } from './lexicon.js';
+import { isSubjectWord } from './titleIndex.js';
+import { normalizeText, removeFillerWords, splitTokens } from './tokenize.js';
 
 const MAXIMUM_SUGGESTIONS = 3;
 const MAXIMUM_CANDIDATES = 8;
@@ -40,12 +41,18 @@ function listCodeCandidates(tokens, indexes) {
   return courses.map(formatCourseCode);
 }
 
+/** At a school with no titles, the nearest answer to "intro to psych" is the department. */
+function guessSubjectDepartments(tokens, departmentIndex) {
+  const words = removeFillerWords(tokens).filter(isSubjectWord);
+  return [...departmentIndex.findDepartments(words), ...departmentIndex.guessDepartments(words)];
+}
+
 function listDepartmentCandidates(tokens, indexes) {
   const { departmentIndex, vocabulary } = indexes;
   const isMisspelled = !tokens.every(vocabulary.isKnownWord);
   return [
     ...(isMisspelled ? correctDepartment(tokens, indexes) : []),
-    ...(vocabulary.isEmpty ? departmentIndex.guessDepartments(tokens) : []),
+    ...(vocabulary.isEmpty ? guessSubjectDepartments(tokens, departmentIndex) : []),
   ].map(({ dept }) => dept);
 }
 
@@ -76,13 +83,17 @@ function listSpellingCandidates(query, { vocabulary }) {
   if (fullCorrections.length > 0) return fullCorrections;
 
   // A typo can also spell an English word or another title's abbreviation: "word regions".
-  const minimumLength = text.includes(' ') ? MINIMUM_SUSPECT_LENGTH : MINIMUM_LONE_WORD_LENGTH;
+  const minimumLength =
+    splitTokens(text).length > 1 ? MINIMUM_SUSPECT_LENGTH : MINIMUM_LONE_WORD_LENGTH;
   return words
-    .filter((word) => word.length >= minimumLength)
+    .filter((word) => word.length >= minimumLength && !ABBREVIATIONS.has(word))
     .sort((first, second) => Number(vocabulary.hasWord(first)) - Number(vocabulary.hasWord(second)))
     .slice(0, MAXIMUM_SUSPECT_WORDS)
     .flatMap((word) =>
-      vocabulary.listTitleNeighbors(word).map((neighbor) => replaceWord(text, word, neighbor)),
+      vocabulary
+        .listTitleNeighbors(word)
+        .filter(vocabulary.hasWord)
+        .map((neighbor) => replaceWord(text, word, neighbor)),
     );
 }
 

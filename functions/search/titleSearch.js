@@ -1,3 +1,4 @@
+import { INTRODUCTORY_WORDS } from './lexicon.js';
 import { listRewrites } from './queryRewrites.js';
 import { alignTitle, MINIMUM_TRUNCATED_TITLE_WORDS } from './titleAlignment.js';
 import { createTitleIndex, isSequenceNumber, isSubjectWord } from './titleIndex.js';
@@ -30,19 +31,27 @@ export function createTitleSearch({ courses, departmentIndex, getPopularity }) {
   }
 
   /** Returns the titles that contain every query word that a match cannot omit. */
-  function listCandidateTitles(queryWords) {
+  function listCandidateTitles(queryWords, depts) {
     const requiredWords = queryWords.filter(
       ({ text, mayBeTruncated }) =>
         isSubjectWord(text) && !startsWithDigit(text) && !mayBeTruncated,
     );
-    const [rarestWord] = (requiredWords.length > 0 ? requiredWords : queryWords).toSorted(
+    const [rarestWord] = requiredWords.toSorted(
       (first, second) => countTitles(first) - countTitles(second),
     );
+    const isDepartmentOnly =
+      !rarestWord && depts && queryWords.some(({ text }) => INTRODUCTORY_WORDS.has(text));
+    const seedWords = isDepartmentOnly
+      ? INTRODUCTORY_WORDS
+      : (rarestWord ?? queryWords[0]).similarWords.keys();
     const hasRequiredWords = (title) =>
       requiredWords.every(({ similarWords }) => title.words.some((word) => similarWords.has(word)));
+    const isInDepartments = (title) => !depts || title.courses.some(({ dept }) => depts.has(dept));
     const titles = new Set();
-    for (const word of rarestWord.similarWords.keys()) {
-      for (const title of titlesByWord.get(word)) if (hasRequiredWords(title)) titles.add(title);
+    for (const word of seedWords) {
+      for (const title of titlesByWord.get(word) ?? []) {
+        if (isInDepartments(title) && hasRequiredWords(title)) titles.add(title);
+      }
     }
     return titles;
   }
@@ -58,12 +67,12 @@ export function createTitleSearch({ courses, departmentIndex, getPopularity }) {
     }));
     const subjectWordCount = words.filter(isSubjectWord).length;
     const matches = [];
-    for (const title of listCandidateTitles(queryWords)) {
+    for (const title of listCandidateTitles(queryWords, depts)) {
       const bonus = title.allWords.join(' ') === queryText ? EXACT_TITLE_BONUS : 0;
       for (const alignment of alignTitle(queryWords, title)) {
         const { course, coverage } = alignment;
         if (depts?.has(course.dept) === false) continue;
-        if (!hasSupport(alignment, Math.max(1, subjectWordCount))) continue;
+        if (subjectWordCount > 0 && !hasSupport(alignment, subjectWordCount)) continue;
         const confidence = factor * alignment.confidence;
         const score =
           confidence +

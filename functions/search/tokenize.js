@@ -14,9 +14,10 @@ export function splitTokens(text) {
   return normalizeText(text).match(/\p{L}+|\p{N}+/gu) ?? [];
 }
 
-/** Splits text into words, with numerals in arabic form. "2D", "61A" and "C++" stay whole. */
+/** Splits text into words, with numerals in arabic form. "61A", "A&P" and "C++" stay whole. */
 export function splitWords(text) {
-  const words = normalizeText(text).match(/\bc\+\+|\p{L}+|\p{N}[\p{L}\p{N}]*/gu) ?? [];
+  const words =
+    normalizeText(text).match(/\bc\+\+|\b[a-z]&[a-z]\b|\p{L}+|\p{N}[\p{L}\p{N}]*/gu) ?? [];
   return words.map((word) => NUMERALS.get(word) ?? word);
 }
 

@@ -9,7 +9,9 @@ const QUERY_PREFIX_SIMILARITY = 0.9;
 const QUERY_CONTRACTION_SIMILARITY = 0.8;
 const TITLE_PREFIX_SIMILARITIES = { minimum: 0.7, maximum: 1 };
 const TITLE_CONTRACTION_SIMILARITIES = { minimum: 0.62, maximum: 0.97 };
-const TWO_LETTER_SIMILARITY = 0.5;
+// Too low to match alone: the query's other words must cover most of the title.
+const GUESS_SIMILARITY = 0.5;
+const MINIMUM_CLIPPED_LENGTH = 4;
 export const DERIVED_SIMILARITY = 0.8;
 
 const MINIMUM_ROOT_LENGTH = 5;
@@ -73,8 +75,10 @@ export function analyzeWord(text) {
   const singular = singularize(text);
   const tableKey = ABBREVIATIONS.has(text) ? text : singular;
   const meanings = ABBREVIATIONS.get(tableKey) ?? [];
+  // The word list lacks many names of fields, such as "statics".
+  const isWholeWord = isEnglishWord(text) || (text.endsWith('ics') && isEnglishWord(singular));
   const mayBeAbbreviation =
-    meanings.length === 0 && text.length > 1 && !isEnglishWord(text) && !startsWithDigit(text);
+    meanings.length === 0 && text.length > 1 && !isWholeWord && !startsWithDigit(text);
   const isAmbiguous = AMBIGUOUS_ABBREVIATIONS.has(tableKey);
   const isContraction = mayBeAbbreviation && /^.[^aeiou]{2,}$/.test(text);
   return {
@@ -95,10 +99,22 @@ function interpolate({ minimum, maximum }, ratio) {
 function scoreTitleAbbreviation(titleWord, queryWord) {
   const lengthRatio = titleWord.singular.length / queryWord.text.length;
   const isPrefix = queryWord.text.startsWith(titleWord.singular);
-  if (titleWord.text.length === 2) return isPrefix ? TWO_LETTER_SIMILARITY : 0;
+  if (titleWord.text.length === 2) {
+    const isFirstAndLast = titleWord.text[1] === queryWord.singular.at(-1);
+    return isPrefix || isFirstAndLast ? GUESS_SIMILARITY : 0;
+  }
   if (isPrefix) return interpolate(TITLE_PREFIX_SIMILARITIES, lengthRatio);
   const isContraction = isAbbreviation(titleWord.singular, queryWord.text);
   return isContraction ? interpolate(TITLE_CONTRACTION_SIMILARITIES, lengthRatio) : 0;
+}
+
+/** A clipped word can spell another word, as "Gram" does for "grammar". */
+function scoreClippedWord(titleWord, queryWord) {
+  const isClipped =
+    titleWord.meanings.length === 0 &&
+    titleWord.text.length >= MINIMUM_CLIPPED_LENGTH &&
+    queryWord.text.startsWith(titleWord.text);
+  return isClipped ? GUESS_SIMILARITY : 0;
 }
 
 function scoreQueryAbbreviation(queryWord, titleWord) {
@@ -112,7 +128,9 @@ function compareSpellings(queryWord, titleWord) {
   if (queryWord.text === titleWord.text) return 1;
   if (queryWord.singular === titleWord.singular) return PLURAL_SIMILARITY;
   return Math.max(
-    titleWord.mayBeAbbreviation ? scoreTitleAbbreviation(titleWord, queryWord) : 0,
+    titleWord.mayBeAbbreviation
+      ? scoreTitleAbbreviation(titleWord, queryWord)
+      : scoreClippedWord(titleWord, queryWord),
     queryWord.mayBeAbbreviation ? scoreQueryAbbreviation(queryWord, titleWord) : 0,
     isDerived(queryWord.singular, titleWord.singular) ? DERIVED_SIMILARITY : 0,
   );

@@ -109,3 +109,11 @@ test('cuts a department at the limit and reports its full size', () => {
 
   expect([results.length, matchCount]).toEqual([1000, courseCount]);
 });
+
+test('does not infer a name from a code when the titles are about something else', () => {
+  expect(createTestSearch([['BCS', '115', 'Slavic Cultures']])('biology').codes).toEqual([]);
+});
+
+test('suggests the department for a title query at a school with no titles', () => {
+  expect(createTestSearch([['PSY', '100']])('intro to psych').suggestions).toEqual(['PSY']);
+});

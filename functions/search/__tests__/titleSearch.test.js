@@ -23,6 +23,9 @@ test.each([
   ['intro to ecology', 'Ecology'],
   ['ecology class', 'Ecology'],
   ['pre calc', 'Precalculus'],
+  ['advanced grammar and composition', 'Adv Gram And Comp'],
+  ['social work practice', 'Soc Wk Practice'],
+  ['electricity and magnetism', 'Physics: E&M'],
   ['healthcare policy', 'Health Care Policy'],
   ['game design', 'FoundationsGameDesgn'],
   ['womens health', "Women's Health"],
@@ -42,7 +45,9 @@ test.each([
   ['calc 2', 'Calculus'],
   ['artificial', 'Art History'],
   ['car', 'Health Care'],
+  ['planets', 'Business Plan'],
   ['statics', 'Applied Stat'],
+  ['intro to stats', 'Introduction to Statics'],
   ['swahili 1', 'SW Practicum 1'],
   ['organic chemistry lab', 'Organic Chemistry'],
   ['intro to magic', 'Magic, Science and Religion'],
@@ -114,4 +119,22 @@ test('returns the best 50 matches and reports how many there are', () => {
   const { results, matchCount } = search('seminar');
 
   expect([results.length, matchCount]).toEqual([50, 60]);
+});
+
+test("falls back to a department's introductory courses when no title names the subject", () => {
+  const search = createTestSearch([
+    ['ECON', '102', 'Microeconomic Principles'],
+    ['ECON', '440', 'Labor Markets'],
+  ]);
+
+  expect(search('intro to econ').codes).toEqual(['ECON 102']);
+});
+
+test("omits a department's other introductory courses when a title names the subject", () => {
+  const search = createTestSearch([
+    ['PSYC', '100', 'Intro Psych'],
+    ['PSYC', '235', 'Intro to Statistics'],
+  ]);
+
+  expect(search('introduction to psychology').codes).toEqual(['PSYC 100']);
 });
