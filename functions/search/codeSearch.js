@@ -107,7 +107,7 @@ export function createCodeSearch({ departments: allDepartments, getPopularity })
   }
 
   // Codes can differ only in spacing (ED S and EDS) or leading zeros. The one as typed ranks first.
-  function findByWholeCode(tokens) {
+  function matchWholeCode(tokens) {
     const { key } = parseNumber(tokens);
     const typedCode = tokens.join(' ');
     const matches = [];
@@ -122,7 +122,7 @@ export function createCodeSearch({ departments: allDepartments, getPopularity })
         matches.push({ course, rank });
       }
     }
-    return matches.sort((first, second) => first.rank - second.rank).map(({ course }) => course);
+    return matches;
   }
 
   function sortByPopularity(entries) {
@@ -133,7 +133,11 @@ export function createCodeSearch({ departments: allDepartments, getPopularity })
 
   return {
     /** Returns the courses whose whole code equals tokens, whatever the spacing and order. */
-    findExactCourses: (tokens) => [tokens, ...listRotations(tokens)].flatMap(findByWholeCode),
+    findExactCourses: (tokens) =>
+      [tokens, ...listRotations(tokens)]
+        .flatMap(matchWholeCode)
+        .sort((first, second) => first.rank - second.rank)
+        .map(({ course }) => course),
 
     /** Returns the courses with that number, then those that add a prefix or suffix to it. */
     findByNumber: (departments, number) => selectVariants(listEntries(departments), number),

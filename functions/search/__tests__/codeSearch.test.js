@@ -55,6 +55,15 @@ test.each(['ED S 20', 'EDS 20'])('tells %s from a code that differs only in spac
   expect(search(code).codes[0]).toBe(code);
 });
 
+test('keeps a suffix with its number when the number comes first', () => {
+  expect(
+    createTestSearch([
+      ['EART', '10'],
+      ['ART', '10E'],
+    ])('10E art').codes[0],
+  ).toBe('ART 10E');
+});
+
 test('lists the courses that continue a partial number in course order', () => {
   expect(search('math 2').codes).toEqual(['MATH 241', 'MATH 257']);
 });
