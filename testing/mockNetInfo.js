@@ -3,6 +3,7 @@ let state = { isConnected: true };
 
 export const mockNetInfo = {
   configure() {},
+  fetch: async () => state,
   refresh: async () => state,
   addEventListener(listener) {
     listeners.add(listener);
