@@ -6,7 +6,7 @@ import { isSequenceNumber } from './titleIndex.js';
 import { createTitleSearch } from './titleSearch.js';
 import { splitTokens } from './tokenize.js';
 
-export const MAXIMUM_RESULTS = 50;
+const MAXIMUM_RESULTS = 50;
 export const MAXIMUM_DEPARTMENT_RESULTS = 1000;
 
 // No code or title is longer, and the limit bounds the work of one query.
