@@ -7,10 +7,16 @@ import { describeMergedGrade, isMergedGrade, mapGradeSymbols } from './gradeSymb
 
 const HEADER_SEARCH_ROW_COUNT = 50;
 const MINIMUM_KNOWN_COLUMN_COUNT = 3;
+const MINIMUM_NUMERIC_CELL_COUNT = 3;
 const PERCENTAGE_PATTERN = /%|pct|percent|rate$/;
 
 export function isBlankRow(cells) {
   return cells.every((cell) => cell.trim() === '');
+}
+
+/** Tells a row of counts from a title or a note. */
+export function isDataRow(cells) {
+  return cells.filter((cell) => /^\d+$/.test(cell.trim())).length >= MINIMUM_NUMERIC_CELL_COUNT;
 }
 
 function mapColumnRoles(profile) {
@@ -94,10 +100,9 @@ export function readHeader(table, profile) {
     ),
   ];
   // Sorting a sheet together with its header leaves data rows above the header.
-  const hasDataAbove = table.rows
-    .slice(0, rowIndex)
-    .some((cells) => cells.filter((cell) => /^\d+$/.test(cell.trim())).length >= 3);
-  if (hasDataAbove) problems.push('there are data rows above the header. Move the header up.');
+  if (table.rows.slice(0, rowIndex).some(isDataRow)) {
+    problems.push('there are data rows above the header. Move the header up.');
+  }
   if (problems.length > 0) {
     throw new ImportError(
       problems.map((problem) => `${table.name} row ${rowIndex + 1}: ${problem}`),

@@ -11,7 +11,7 @@ import { PERCENTAGE_REASON } from './cellValues.js';
 import { combineGradeRows } from './combineGradeRows.js';
 import { listRecordFiles } from './listRecordFiles.js';
 import { findGpaRejection, isGpaIgnoredInFile } from './publishedGpas.js';
-import { isBlankRow, readHeader } from './readHeader.js';
+import { isBlankRow, isDataRow, readHeader } from './readHeader.js';
 import { readTables } from './readTables.js';
 import { assertLineLimit, assertRowLimit } from './rowLimit.js';
 import { arePercentages } from './suspectCounts.js';
@@ -43,10 +43,13 @@ class RecordsReader {
     this.#tableRowCount += sumBy(tables, (table) => table.rows.length);
     assertRowLimit(this.#tableRowCount, file.name);
     const headers = tables.map((table) => readHeader(table, this.#profile));
-    if (headers.every((header) => header === null)) {
+    const headerlessName = headers.every((header) => header === null)
+      ? file.name
+      : tables.find((table, index) => !headers[index] && table.rows.some(isDataRow))?.name;
+    if (headerlessName) {
       throw new ImportError(
-        `${file.name}: no header row with the profile's column names was found. Check that the ` +
-          'file holds records, and check "columns" and "delimiter" in the profile.',
+        `${headerlessName}: no header row with the profile's column names was found. Remove it if ` +
+          'it holds no records; otherwise check "columns" and "delimiter" in the profile.',
       );
     }
     tables.forEach((table, index) => {

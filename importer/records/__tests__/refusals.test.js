@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import {
   createCsv,
+  createWorkbook,
   getProblems,
   HEADER,
   importFiles,
@@ -73,6 +74,18 @@ test('refuses whole-number percentages under count headers', async () => {
   const rows = Array.from({ length: 10 }, (_, index) => ({ a: 50 + index, b: 40 - index, f: 9 }));
 
   expect(await getProblems(importRows(rows))).toEqual([expect.stringContaining('sums to 100')]);
+});
+
+test('refuses a sheet of counts that has no header', async () => {
+  const row = ['ART', 101, 'Fall 2024', 5, 4, 3, 2, 1];
+  const workbook = await createWorkbook({
+    First: [['dept', 'number', 'term', 'a', 'b', 'c', 'd', 'f'], row],
+    Second: [row],
+  });
+
+  const problems = await getProblems(importFiles({ 'grades.xlsx': workbook }));
+
+  expect(problems).toEqual([expect.stringMatching(/^grades\.xlsx sheet "Second": no header row/)]);
 });
 
 test('refuses a second copy of a file', async () => {
