@@ -1,3 +1,5 @@
+import { DISCLAIMER_SENTENCES } from '@gradeline/domain/summaryText';
+
 import { AppText } from '../components/common/AppText.js';
 import { ScreenTitle, SectionHeading } from '../components/common/Headings.js';
 import { Screen, ScreenList } from '../components/common/Screen.js';
@@ -34,10 +36,10 @@ export function DataSourcesScreen() {
         renderRow={(school) => <SchoolSource school={school} />}
         header={
           <>
-            <ScreenTitle title="Where the data comes from" />
+            <ScreenTitle title="Data sources" />
             <AppText color="secondaryText">
-              Every figure comes from public university grade records. Gradeline has no link to any
-              university, and past distributions do not predict future results.
+              Every figure comes from public university grade records.{' '}
+              {DISCLAIMER_SENTENCES.join(' ')}
             </AppText>
             <TextSections sections={METHOD_SECTIONS} />
             <SectionHeading title="Sources by school" />

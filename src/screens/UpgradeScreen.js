@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 
+import { AppText } from '../components/common/AppText.js';
 import { Button } from '../components/common/Button.js';
 import { ErrorNotice } from '../components/common/ErrorNotice.js';
 import { IconButton } from '../components/common/IconButton.js';
@@ -11,8 +12,8 @@ import { TopBar } from '../components/common/TopBar.js';
 import { ActivationCard } from '../components/subscription/ActivationCard.js';
 import { FreeTierRules } from '../components/subscription/FreeTierRules.js';
 import { PlanOptions, PlanOptionsSkeleton } from '../components/subscription/PlanOptions.js';
-import { UpgradeFooter } from '../components/subscription/UpgradeFooter.js';
 import { UpgradeHeader } from '../components/subscription/UpgradeHeader.js';
+import { UpgradeLinks } from '../components/subscription/UpgradeLinks.js';
 import { PLAN_LABELS } from '../components/subscription/planLabels.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { usePlans, useSubscriptionActions } from '../hooks/useSubscription.js';
@@ -62,6 +63,9 @@ function PurchaseButton({ plan, subscription }) {
         isBusy={runningName === 'purchase'}
         isDisabled={!plan || runningName === 'restore'}
       />
+      <AppText variant="small" color="secondaryText" isCentered>
+        Renews automatically until you cancel in the store.
+      </AppText>
     </View>
   );
 }
@@ -74,7 +78,7 @@ function PlanOffer({ blockedQuery, subscription }) {
   const plans = plansQuery.data;
   const selectedPlan = plans?.find((plan) => plan.id === selectedPlanId) ?? plans?.[0];
   const hasLoadFailed = !plans && plansQuery.isError;
-  const footer = <UpgradeFooter subscription={subscription} />;
+  const links = <UpgradeLinks subscription={subscription} />;
   return (
     <>
       <ScreenScrollView>
@@ -90,12 +94,12 @@ function PlanOffer({ blockedQuery, subscription }) {
           />
         )}
         <FreeTierRules />
-        {isCompact && footer}
+        {isCompact && links}
       </ScreenScrollView>
       {!(isCompact && hasLoadFailed) && (
         <BottomBar>
           {!hasLoadFailed && <PurchaseButton plan={selectedPlan} subscription={subscription} />}
-          {!isCompact && footer}
+          {!isCompact && links}
         </BottomBar>
       )}
     </>

@@ -1,3 +1,4 @@
+import { joinDetails } from '@gradeline/domain/summaryText';
 import { format } from 'date-fns/format';
 import { View } from 'react-native';
 
@@ -11,11 +12,10 @@ import { Tag } from '../common/Tag.js';
 import { PLAN_LABELS } from '../subscription/planLabels.js';
 
 function describeSubscription({ plan, expiresAt }) {
-  const parts = [
+  return joinDetails([
     PLAN_LABELS[plan]?.name,
     expiresAt && `through ${format(expiresAt, 'd MMM yyyy')}`,
-  ];
-  return parts.filter(Boolean).join(' · ');
+  ]);
 }
 
 export function PlanCard({ onUpgrade }) {
