@@ -2,9 +2,9 @@ import { compareStrings } from './courseCodes.js';
 import { STATE_CODES } from './stateCodes.js';
 import { createTypeAhead } from './typeAhead.js';
 
-/** Returns the name by which a school is alphabetized: without a leading "The". */
+/** Returns the name by which a school is alphabetized: "Houston" for "University of Houston". */
 export function getSchoolSortName(school) {
-  return school.name.replace(/^the\s+/i, '');
+  return school.name.replace(/^(the\s+)?(university of\s+)?/i, '');
 }
 
 /** Returns a type-ahead on name, short name, aliases, initials and state, in alphabetical order. */

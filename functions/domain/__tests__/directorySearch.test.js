@@ -34,8 +34,8 @@ test.each([
 
 test.each(['texas', 'TX'])('finds every school of a state for "%s"', (text) => {
   expect(findSchoolNames(text)).toEqual([
-    'Texas A&M University',
     'University of Houston',
+    'Texas A&M University',
     'The University of Texas at Dallas',
   ]);
 });

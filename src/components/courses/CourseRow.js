@@ -57,7 +57,9 @@ export const CourseRow = memo(function CourseRow({ course, onPress }) {
                 {aRateText}
               </Caption>
             ) : (
-              <AppText variant="heading">{aRateText}</AppText>
+              <AppText variant="heading" style={styles.aRate}>
+                {aRateText}
+              </AppText>
             )}
             <Caption>A rate</Caption>
           </View>
@@ -86,5 +88,7 @@ const useStyles = createStylesHook(({ spacing, typography }) => ({
   },
   code: { flexShrink: 1 },
   figure: { maxWidth: '40%', alignItems: 'flex-end' },
+  // Aligns the serif figure's baseline with the code's.
+  aRate: { top: spacing.xs / 2 },
   unsupportedFigure: { maxWidth: '100%', textAlign: 'right', marginTop: spacing.sm },
 }));

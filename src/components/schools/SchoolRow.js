@@ -1,14 +1,10 @@
+import { getSchoolSortName } from '@gradeline/domain/directorySearch';
 import { memo } from 'react';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../theme/useTheme.js';
 import { AppText } from '../common/AppText.js';
 import { ListRow } from '../common/ListRow.js';
-
-/** The first letter of the distinguishing part of a name: "H" for "University of Houston". */
-function getMonogram(school) {
-  return school.name.replace(/^(the\s+)?(university of\s+)?/i, '').charAt(0);
-}
 
 export const SchoolRow = memo(function SchoolRow({ school, isCurrent, onPress }) {
   const styles = useStyles();
@@ -21,8 +17,8 @@ export const SchoolRow = memo(function SchoolRow({ school, isCurrent, onPress })
       onPress={() => onPress(school)}
       leading={
         <View style={styles.monogram}>
-          <AppText variant="heading" allowFontScaling={false}>
-            {getMonogram(school)}
+          <AppText variant="heading" allowFontScaling={false} style={styles.letter}>
+            {getSchoolSortName(school).charAt(0)}
           </AppText>
         </View>
       }
@@ -30,7 +26,7 @@ export const SchoolRow = memo(function SchoolRow({ school, isCurrent, onPress })
   );
 });
 
-const useStyles = createStylesHook(({ colors, radii }) => ({
+const useStyles = createStylesHook(({ colors, radii, spacing }) => ({
   monogram: {
     width: 40,
     height: 40,
@@ -39,4 +35,6 @@ const useStyles = createStylesHook(({ colors, radii }) => ({
     borderRadius: radii.tile,
     backgroundColor: colors.inset,
   },
+  // Newsreader's capitals sit above the middle of the line.
+  letter: { marginTop: spacing.xs },
 }));
