@@ -6,9 +6,11 @@ import { getUsageCollection } from '../../functions/quota/searchUsage.js';
 export function deleteSearchUsage(context, { installId }) {
   return context.firestore.runTransaction(async (transaction) => {
     const state = await readQuotaState(context, transaction, installId);
-    const installIds = await readLinkedInstallIds(context, transaction, state.install);
-    const query = getUsageCollection(context).where('installId', 'in', installIds);
-    for (const snapshot of (await transaction.get(query)).docs) transaction.delete(snapshot.ref);
+    const linkedIds = await readLinkedInstallIds(context, transaction, state.install);
+    for (const id of [installId, ...linkedIds]) {
+      const rows = await getUsageCollection(context).where('installId', '==', id).get();
+      for (const row of rows.docs) transaction.delete(row.ref);
+    }
     return describeQuota({ ...state, usageRows: [] });
   });
 }

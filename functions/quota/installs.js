@@ -30,13 +30,12 @@ async function readPurchaserInstalls({ firestore }, transaction, purchaserId) {
   return (await transaction.get(query)).docs.map(parseInstall);
 }
 
-/** Returns the ids of install and of the installs most recently linked to its purchaser. */
+/** Returns the ids of the other installs that were most recently linked to install's purchaser. */
 export async function readLinkedInstallIds(context, transaction, { installId, purchaserId }) {
-  if (purchaserId === null) return [installId];
+  if (purchaserId === null) return [];
 
-  const linkedInstalls = await readPurchaserInstalls(context, transaction, purchaserId);
-  const installIds = new Set([installId, ...linkedInstalls.map((linked) => linked.installId)]);
-  return [...installIds].slice(0, MAXIMUM_LINKED_INSTALLS);
+  const installs = await readPurchaserInstalls(context, transaction, purchaserId);
+  return installs.map((linked) => linked.installId).filter((linkedId) => linkedId !== installId);
 }
 
 /** Links install, and the installs of the purchase that this one replaced, to the purchaser. */

@@ -9,12 +9,16 @@ import { createUsageDocument, getUsageCollection, readUsageRows } from './search
 /** Returns { install, entitlement, usageRows, now }: all that decides whether installId may search. */
 export async function readQuotaState(context, transaction, installId) {
   const { install, entitlement } = await readInstallRecords(context, transaction, installId);
-  const installIds = await readLinkedInstallIds(context, transaction, install);
   const now = context.getNow();
-  // No search of these installs can commit while the transaction holds their documents, so the rows
-  // need no lock of their own. The emulator would lock the whole collection and stall other installs.
-  const usageRows = await readUsageRows(context, installIds, now);
-  return { install, entitlement, usageRows, now };
+  // No search of an install can commit once the transaction holds its document, so its rows need
+  // no lock of their own. The emulator would lock the whole collection and stall other installs.
+  const [ownRows, linkedRows] = await Promise.all([
+    readUsageRows(context, [installId], now),
+    readLinkedInstallIds(context, transaction, install).then((installIds) =>
+      readUsageRows(context, installIds, now),
+    ),
+  ]);
+  return { install, entitlement, usageRows: [...ownRows, ...linkedRows], now };
 }
 
 /** Returns { used, nextResetAt, entitlement } as the app receives them. */

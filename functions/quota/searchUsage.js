@@ -30,6 +30,8 @@ export function createUsageDocument(search, searchedAt) {
 
 /** Returns [{ searchedAt (ms), requestHash }] for the searches of installIds that count at now. */
 export async function readUsageRows(context, installIds, now) {
+  if (installIds.length === 0) return [];
+
   const query = getUsageCollection(context)
     .where('installId', 'in', installIds)
     .where('searchedAt', '>', new Date(calculateWindowStart(now)));
