@@ -9,10 +9,11 @@ import { readEntry, serializeEntry, writeEntry } from '../storage/entries.js';
  * `updateState(change)` applies at once and resolves to whether the new state was stored.
  */
 export function createPersistedStore(key, schema) {
-  const useStore = create(() => v.getFallbacks(schema));
+  const initialState = v.parse(schema, {});
+  const useStore = create(() => initialState);
 
   async function loadState() {
-    useStore.setState((await readEntry(key, schema)) ?? v.getFallbacks(schema));
+    useStore.setState((await readEntry(key, schema)) ?? initialState);
   }
 
   function updateState(change) {

@@ -20,7 +20,7 @@ export class ErrorBoundary extends Component {
           <StateCard
             drawing="error"
             title="Something went wrong"
-            message="Your saved courses and free searches are safe."
+            message="Your saved courses are safe."
           >
             <Button
               label="Start again"

@@ -77,6 +77,7 @@ const useStyles = createStylesHook(({ colors, radii, sizes, spacing, typography 
     minWidth: 0,
     alignSelf: 'stretch',
     paddingLeft: spacing.md,
+    marginRight: spacing.sm,
     color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,

@@ -51,7 +51,7 @@ export const CourseRow = memo(function CourseRow({ course, onPress }) {
             </View>
             <Caption>{details.join(' · ')}</Caption>
           </View>
-          <View style={styles.figure}>
+          <View style={[styles.figure, aRate === null && styles.unsupportedColumn]}>
             {aRate === null ? (
               <Caption variant="small" style={styles.unsupportedFigure}>
                 {aRateText}
@@ -90,5 +90,6 @@ const useStyles = createStylesHook(({ spacing, typography }) => ({
   figure: { maxWidth: '40%', alignItems: 'flex-end' },
   // Aligns the serif figure's baseline with the code's.
   aRate: { top: spacing.xs / 2 },
+  unsupportedColumn: { maxWidth: '31%' },
   unsupportedFigure: { maxWidth: '100%', textAlign: 'right', marginTop: spacing.sm },
 }));

@@ -1,4 +1,5 @@
 import { FREE_SEARCH_LIMIT } from '@gradeline/domain/quota';
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { useQuotaSummary } from '../../hooks/useQuotaSummary.js';
@@ -6,10 +7,12 @@ import { useIsPro } from '../../stores/accountStore.js';
 import { createStylesHook } from '../../theme/useTheme.js';
 import { Caption } from '../common/AppText.js';
 import { Tag } from '../common/Tag.js';
+import { TextButton } from '../common/TextButton.js';
 
 /** The free searches left, or the Pro badge. */
 export function QuotaLine() {
   const styles = useStyles();
+  const navigation = useNavigation();
   const isPro = useIsPro();
   const { remainingCount, remainingText, resetDateText } = useQuotaSummary();
 
@@ -34,6 +37,13 @@ export function QuotaLine() {
       <Caption style={styles.text}>
         {resetDateText ? `${remainingText}, next resets ${resetDateText}` : remainingText}
       </Caption>
+      {remainingCount === 0 && (
+        <TextButton
+          label="Go Pro"
+          onPress={() => navigation.navigate('Upgrade')}
+          style={styles.upgrade}
+        />
+      )}
     </View>
   );
 }
@@ -41,6 +51,7 @@ export function QuotaLine() {
 const useStyles = createStylesHook(({ colors, radii, spacing }) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
+  upgrade: { marginVertical: -spacing.sm },
   meter: { flexDirection: 'row', gap: spacing.xs },
   segment: { width: 15, height: 6, borderRadius: radii.full, backgroundColor: colors.border },
   remainingSegment: { backgroundColor: colors.accent },

@@ -72,7 +72,7 @@ export function SearchResults({ query, resultSet }) {
       header={
         <>
           <View style={styles.summaryRow}>
-            <Caption>{countText}</Caption>
+            <Caption style={styles.count}>{countText}</Caption>
             {results.length > 1 && (
               <SortButton
                 options={orders.map((value) => ({ value, label: ORDER_LABELS[value] }))}
@@ -109,12 +109,11 @@ const useStyles = createStylesHook(({ sizes, spacing }) => ({
   summaryRow: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: spacing.md,
     marginBottom: -spacing.sm,
   },
+  count: { flex: 1 },
   levelScroll: { marginHorizontal: -spacing.gutter },
   levelRow: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
 }));

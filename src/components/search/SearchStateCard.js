@@ -7,7 +7,7 @@ import { StateCard } from '../common/StateCard.js';
 function getNoMatchAdvice(school, suggestions) {
   const codeAdvice =
     !school.hasTitles && "This school's records have no titles, so search by course code.";
-  if (suggestions.length > 0) return [codeAdvice, 'Did you mean:'];
+  if (suggestions.length > 0) return [codeAdvice, 'Did\u00a0you\u00a0mean:'];
   return [codeAdvice || 'Try a course code, a subject or fewer words.'];
 }
 
@@ -49,7 +49,7 @@ function BlockedCard({ onUpgrade }) {
       title="No free searches left"
       message={joinSentences([
         resetDateText && `Your next one is back on ${resetDateText}.`,
-        'Your courses and recent searches still open for free.',
+        'Your courses still open for free.',
       ])}
     >
       <Button label="See Pro plans" onPress={onUpgrade} isCompact />

@@ -2,6 +2,7 @@ import {
   createDepartmentTypeAhead,
   listPopularDepartments,
 } from '@gradeline/domain/directorySearch';
+import { formatQuantity } from '@gradeline/domain/formatting';
 import { MAXIMUM_QUERY_LENGTH, MINIMUM_QUERY_LENGTH } from '@gradeline/domain/searchQuery';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
@@ -21,7 +22,7 @@ import { RecentSearchList } from './RecentSearchList.js';
 const MAXIMUM_DEPARTMENT_COUNT = 5;
 const MAXIMUM_RECENT_SEARCH_COUNT = 4;
 
-function SubmitAction({ query, onSubmit }) {
+function SubmitAction({ query, department, onSubmit }) {
   const isTooLong = query.length > MAXIMUM_QUERY_LENGTH;
   const tooLongMessage = `That's too long. Use ${MAXIMUM_QUERY_LENGTH} characters or fewer.`;
   useAnnouncement(isTooLong ? tooLongMessage : null);
@@ -30,7 +31,10 @@ function SubmitAction({ query, onSubmit }) {
   if (isTooLong) return <Caption color="dangerText">{tooLongMessage}</Caption>;
   if (query.length < MINIMUM_QUERY_LENGTH)
     return <Caption>Type at least {MINIMUM_QUERY_LENGTH} characters to search.</Caption>;
-  return <Button label={`Search for “${query}”`} onPress={onSubmit} />;
+  const label = department
+    ? `List ${formatQuantity(department.courseCount, 'course')} in ${department.name ?? department.dept}`
+    : `Search for “${query}”`;
+  return <Button label={label} onPress={onSubmit} />;
 }
 
 function useDepartmentSuggestions(query) {
@@ -44,7 +48,11 @@ function useDepartmentSuggestions(query) {
 
 /** What the Search screen shows while the student types. Only `onSubmit` can use a search. */
 export function SearchSuggestions({ query, onSubmit, onSelectDepartment, onSelectRecentSearch }) {
-  const departments = useDepartmentSuggestions(query);
+  const suggestions = useDepartmentSuggestions(query);
+  const typedDepartment = suggestions.find(
+    ({ dept }) => dept.toLowerCase() === query.toLowerCase(),
+  );
+  const departments = suggestions.filter((department) => department !== typedDepartment);
   const recentSearches = useRecentSearches()
     .filter((search) => search.query.toLowerCase().includes(query.toLowerCase()))
     .slice(0, MAXIMUM_RECENT_SEARCH_COUNT);
@@ -52,7 +60,7 @@ export function SearchSuggestions({ query, onSubmit, onSelectDepartment, onSelec
   return (
     <ScreenScrollView>
       <QuotaLine />
-      <SubmitAction query={query} onSubmit={onSubmit} />
+      <SubmitAction query={query} department={typedDepartment} onSubmit={onSubmit} />
       <RecentSearchList searches={recentSearches} onSelect={onSelectRecentSearch} />
       {departments.length > 0 && (
         <>

@@ -1,3 +1,3 @@
 export function getSearchPlaceholder(school) {
-  return school.hasTitles ? 'Course code, subject or title' : 'Search by course code';
+  return school.hasTitles ? 'Code, subject or title' : 'Search by course code';
 }

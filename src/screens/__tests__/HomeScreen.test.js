@@ -34,6 +34,25 @@ test('shows the searches left and the next reset date', async () => {
   expect(screen.getByText('2 of 3 free searches left, next resets 14 Mar')).toBeOnTheScreen();
 });
 
+test('shows 3 free searches before the server has reported a quota', async () => {
+  const platform = createTestPlatform();
+  platform.functions.getQuota.mockImplementation(createPendingPromise);
+
+  await launchAtHome(platform);
+
+  expect(screen.getByText('3 of 3 free searches left')).toBeOnTheScreen();
+});
+
+test('offers Pro when no free search is left', async () => {
+  const platform = createTestPlatform();
+  platform.functions.getQuota.mockResolvedValue({ ...FREE_STATUS, used: 3 });
+  await launchAtHome(platform);
+
+  await pressControl('Go Pro');
+
+  expect(screen.getByRole('button', { name: 'Restore purchases' })).toBeOnTheScreen();
+});
+
 test('refreshes the quota on return from the background', async () => {
   const platform = await launchAtHome();
   platform.functions.getQuota.mockResolvedValue({ ...FREE_STATUS, used: 2 });

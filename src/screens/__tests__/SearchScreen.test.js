@@ -49,6 +49,17 @@ test('suggests departments while typing', async () => {
   expect(screen.getByRole('button', { name: 'MATH, Mathematics · 12 courses' })).toBeOnTheScreen();
 });
 
+test('lists a typed department on request', async () => {
+  const platform = await launchAtHome();
+  await pressControl('MATH');
+
+  await pressControl('List 12 courses in Mathematics');
+
+  expect(platform.functions.searchCourses).toHaveBeenCalledWith(
+    expect.objectContaining({ query: 'MATH' }),
+  );
+});
+
 test('has a Search key and no autocorrect', async () => {
   await launchAtHome();
 
