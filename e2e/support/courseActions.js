@@ -43,3 +43,9 @@ export async function openTrend(page) {
   await pressControl(page, 'See the trend');
   await locateControl(page, 'Trend line', 'tab').waitFor();
 }
+
+/** Waits until the chart has stopped moving, and returns its bounding box. */
+export async function measureTrendChart(page) {
+  await locateTrendChart(page).click({ trial: true });
+  return locateTrendChart(page).boundingBox();
+}

@@ -1,5 +1,5 @@
 import { collectTerms, hasLetterGrades, indexGroups, summarizeGroups } from './gradeSummary.js';
-import { compareTermLabels, getTermOrdinal } from './terms.js';
+import { getTermOrdinal } from './terms.js';
 
 const UNLISTED_INSTRUCTOR_NAME = 'Instructor not listed';
 
@@ -11,18 +11,30 @@ function normalizeName(name) {
     .toLowerCase();
 }
 
-function findLastTerm(groups) {
-  return [...collectTerms(groups)].reduce((latest, termLabel) =>
-    compareTermLabels(termLabel, latest) > 0 ? termLabel : latest,
+/** Returns a Map from each instructor id, null included, to the last term that they taught. */
+function findLastTerms(groups) {
+  const ordinals = new Map(
+    [...collectTerms(groups)].map((label) => [label, getTermOrdinal(label)]),
   );
+  const lastTerms = new Map();
+  for (const { instructorId, hasMixedInstructors, coveredTerms } of groups) {
+    if (hasMixedInstructors) continue;
+    for (const termLabel of coveredTerms) {
+      const lastOrdinal = ordinals.get(lastTerms.get(instructorId)) ?? 0;
+      if (ordinals.get(termLabel) > lastOrdinal) lastTerms.set(instructorId, termLabel);
+    }
+  }
+  return lastTerms;
 }
 
 /**
- * Splits the groups by professor. A row is a summary with `id`, `name` and `lastTerm`.
+ * Splits some of a course's groups by professor. A row is a summary with `id`, `name` and
+ * `lastTerm`, which is that of the whole course whatever the groups.
  * `unlisted` is the row of sections with no instructor, or null. `remainder` summarizes the rest:
  * groups with mixed instructors, and instructors who gave no letter grade.
  */
-export function summarizeProfessors(groups, { instructors }, school) {
+export function summarizeProfessors(groups, { instructors, gradeGroups }, school) {
+  const lastTerms = findLastTerms(gradeGroups);
   const namesById = new Map(instructors.map(({ id, displayName }) => [id, displayName]));
   const remainingGroups = groups.filter((group) => group.hasMixedInstructors);
   const groupsByInstructor = indexGroups(
@@ -36,7 +48,7 @@ export function summarizeProfessors(groups, { instructors }, school) {
       rows.push({
         id,
         name: id === null ? UNLISTED_INSTRUCTOR_NAME : namesById.get(id),
-        lastTerm: findLastTerm(ownGroups),
+        lastTerm: lastTerms.get(id),
         ...summarizeGroups(ownGroups, school),
       });
     } else {

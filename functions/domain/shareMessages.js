@@ -29,7 +29,7 @@ function composeMessage(paragraphs, school) {
 }
 
 function listSummaryLines(summary, school) {
-  const otherMarks = describeOtherMarks(summary.counts, school);
+  const otherMarks = describeOtherMarks(summary.counts, school.otherMarks);
   return [
     summary.gradedCount > 0 && describeFigures(summary),
     summary.gradedCount > 0 && describeDistribution(summary.counts),
@@ -38,10 +38,10 @@ function listSummaryLines(summary, school) {
 }
 
 /** `view` is a result of buildCourseView that covers at least one term. */
-export function composeCourseMessage(view, { course, school }) {
+export function composeCourseMessage(view, { course, school, range }) {
   return composeMessage(
     [
-      [describeCourse(course), joinDetails([school.name, describeCoverage(view.terms)])],
+      [describeCourse(course), joinDetails([school.name, describeCoverage(view.terms, range)])],
       [
         ...listSummaryLines(view.summary, school),
         ...describeUnsupportedFigures(view.summary),

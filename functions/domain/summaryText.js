@@ -1,8 +1,9 @@
 import { formatCourseCode } from './courseCodes.js';
 import { formatCount, formatPercentage, formatQuantity } from './formatting.js';
-import { LETTERS, MINIMUM_GROUP_SIZE, calculateLetterShare } from './gradeCounts.js';
+import { LETTERS, calculateLetterShare } from './gradeCounts.js';
+import { hasLetterGrades } from './gradeSummary.js';
 import { FIGURE_LABELS, formatFigure, listSupportedFigures } from './supportedFigures.js';
-import { formatTermSpan } from './termRanges.js';
+import { formatTermSpan, isTermInRange } from './termRanges.js';
 import { parseTermLabel } from './terms.js';
 
 export const DISCLAIMER_SENTENCES = [
@@ -10,6 +11,7 @@ export const DISCLAIMER_SENTENCES = [
   'Gradeline has no link to any university.',
 ];
 
+export const NO_RECORD_TEXT = 'No record';
 export const SMALL_SAMPLE_TEXT = 'small sample';
 
 /** Joins the truthy parts with a middle dot. */
@@ -36,12 +38,20 @@ export function describeRange(range) {
   return range.kind === 'custom' ? range.label : range.label.toLowerCase();
 }
 
-/** Returns "2019 to 2026" for chronological term labels, or the terms within a single year. */
-export function describeCoverage(terms) {
+/** Returns the first to the last of the chronological `terms` that lie in `range`. */
+export function describeTermsInRange(terms, range) {
+  const termsInRange = terms.filter((termLabel) => isTermInRange(termLabel, range));
+  return termsInRange.length === 0
+    ? NO_RECORD_TEXT
+    : formatTermSpan(termsInRange[0], termsInRange.at(-1));
+}
+
+/** Like describeTermsInRange, but shortens a whole history of several years to "2019 to 2026". */
+export function describeCoverage(terms, range) {
   const [firstYear, lastYear] = [terms[0], terms.at(-1)].map((label) => parseTermLabel(label).year);
-  return firstYear === lastYear
-    ? formatTermSpan(terms[0], terms.at(-1))
-    : `${firstYear} to ${lastYear}`;
+  return range.kind === 'all' && firstYear < lastYear
+    ? `${firstYear} to ${lastYear}`
+    : describeTermsInRange(terms, range);
 }
 
 export function describeGradedCount({ gradedCount }) {
@@ -89,20 +99,24 @@ export function describeFigures(summary) {
 }
 
 /** Returns text such as "311 other (withdrawals)", or null when there are none. */
-export function describeOtherMarks({ other }, { otherMarks }) {
+export function describeOtherMarks({ other }, otherMarks = null) {
   if (other === 0) return null;
   return `${formatCount(other)} other${otherMarks ? ` (${otherMarks})` : ''}`;
 }
 
-const REMAINDER_SCOPES = { professor: 'professors', term: 'terms', year: 'years' };
+/** Returns text such as "A 10 · B 5 · C 3 · D 1 · F 1 · 2 other", without letters if none are graded. */
+export function describeCounts(counts) {
+  const letterFigures = hasLetterGrades(counts) ? listLetterFigures(counts) : [];
+  return joinDetails([
+    ...letterFigures.map(({ label, count }) => `${label}\u00a0${count}`),
+    describeOtherMarks(counts)?.replace(' ', '\u00a0'),
+  ]);
+}
 
 /** Accounts for the graded students that no row holds. `unit` is 'professor', 'term' or 'year'. */
 export function describeRemainder({ gradedCount }, unit) {
   if (gradedCount === 0) return null;
-  return (
-    `${formatQuantity(gradedCount, 'more student')} in the total: sections with fewer than ` +
-    `${MINIMUM_GROUP_SIZE} graded are combined across ${REMAINDER_SCOPES[unit]} to keep grades private.`
-  );
+  return `Plus ${formatQuantity(gradedCount, 'student')} from small sections, combined across ${unit}s to keep grades private.`;
 }
 
 export function describeExcludedStudents(excludedCount) {

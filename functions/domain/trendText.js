@@ -1,6 +1,13 @@
 import { formatDecimal, formatPercentage, formatQuantity } from './formatting.js';
 import { SMALL_SAMPLE_LIMIT } from './gradeSummary.js';
-import { describeFigures, joinWithAnd } from './summaryText.js';
+import {
+  NO_RECORD_TEXT,
+  describeFigures,
+  describeGradedCount,
+  describeOtherMarks,
+  joinDetails,
+  joinWithAnd,
+} from './summaryText.js';
 import {
   FIGURE_LABELS,
   NO_LETTER_GRADES_TEXT,
@@ -11,7 +18,7 @@ import {
 import { hasFigures, isIncomplete } from './trendSeries.js';
 
 export const GAP_TEXT = {
-  noRecord: 'No record',
+  noRecord: NO_RECORD_TEXT,
   tooFewStudents: TOO_FEW_STUDENTS_TEXT,
   noLetterGrades: NO_LETTER_GRADES_TEXT,
 };
@@ -63,7 +70,23 @@ export function describeMarkers(periods) {
 /** Says what an incomplete year lacks, or returns null for any other period. */
 export function describeMissingTerms(period) {
   if (!isIncomplete(period)) return null;
-  return `Has no letter grades from ${joinWithAnd(period.missingTerms)}.`;
+  return `${period.label} has no letter grades from ${joinWithAnd(period.missingTerms)}.`;
+}
+
+/** Returns text such as "310 graded · 3 sections", or the reason for the period's gap. */
+export function describePeriodSize(period) {
+  if (!hasFigures(period)) return GAP_TEXT[period.gapReason];
+  return joinDetails([describeGradedCount(period), formatQuantity(period.sectionCount, 'section')]);
+}
+
+/** Returns what a period's A rate and letter counts do not say. An item may be null. */
+export function listPeriodNotes(period, school) {
+  const gpaText = period.gpa !== null && `${FIGURE_LABELS.gpa} ${formatFigure('gpa', period)}`;
+  return [
+    joinDetails([gpaText, formatQuantity(period.sectionCount, 'section')]),
+    describeOtherMarks(period.counts, school.otherMarks),
+    describeMissingTerms(period),
+  ];
 }
 
 /** Returns the period's figures, or the reason for its gap. */
@@ -85,7 +108,7 @@ export function describeChange({ direction, points, earlier, later }) {
   return {
     headline:
       direction === 'level' ? 'about the same' : `${direction} ${formatDecimal(points, 1)} points`,
-    detail: `${describeWindow(later)}, against ${describeWindow(earlier)}.`,
+    detail: `${describeWindow(later)}, ${describeWindow(earlier)}.`,
   };
 }
 

@@ -29,7 +29,12 @@ export function LetterBreakdown({ counts }) {
 }
 
 const useStyles = createStylesHook(({ spacing }) => ({
-  // A column is a fifth of the width, so that stacked breakdowns align. Large text wraps them.
-  columns: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
-  column: { minWidth: '19.9%', paddingRight: spacing.xs, gap: spacing.xs / 2 },
+  // The minimum width aligns the columns of stacked breakdowns. Large text wraps them.
+  columns: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  column: { minWidth: '15%', gap: spacing.xs / 2 },
 }));

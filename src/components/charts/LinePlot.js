@@ -7,17 +7,18 @@ import { useTheme } from '../../theme/useTheme.js';
 import { ChartLabel } from './ChartLabel.js';
 
 const TIME_LABEL_OFFSET = 19;
+const BACKGROUND_LINE_OPACITY = 0.65;
 
-function Line({ line, color, strokeWidth }) {
+function Line({ line, color, isEmphasized }) {
   const { colors } = useTheme();
   return (
-    <G>
+    <G opacity={isEmphasized ? 1 : BACKGROUND_LINE_OPACITY}>
       <Path
         testID="trend-line"
         d={line.strokePath}
         fill="none"
         stroke={color}
-        strokeWidth={strokeWidth}
+        strokeWidth={isEmphasized ? 2 : 1.25}
         strokeLinejoin="round"
       />
       <Path testID="trend-solid-markers" d={line.solidMarkerPath} fill={color} />
@@ -58,7 +59,7 @@ export const LinePlot = memo(function LinePlot({ layout, lineColors }) {
               key={index}
               line={line}
               color={lineColors[index][figureName]}
-              strokeWidth={index === lines.length - 1 ? 2 : 1.25}
+              isEmphasized={index === lines.length - 1}
             />
           ))}
         </G>

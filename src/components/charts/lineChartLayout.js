@@ -4,12 +4,13 @@ import { hasFigures, isIncomplete } from '@gradeline/domain/trendSeries';
 
 const PLOT_LEFT = 38;
 const PLOT_RIGHT = 4;
-const PANEL_TITLE_HEIGHT = 32;
-const PANEL_GAP = 14;
+const PANEL_TITLE_HEIGHT = 28;
+const PANEL_GAP = 20;
 const TIME_AXIS_HEIGHT = 28;
 const PLOT_HEIGHTS = { onePanel: 170, twoPanels: 96 };
-const YEAR_LABEL_WIDTH = 36;
-const TERM_LABEL_WIDTH = 76;
+const YEAR_LABEL_WIDTH = 32;
+const TERM_LABEL_WIDTH = 80;
+const DIAMOND_SCALE = 1.8;
 
 const TICK_FORMATTERS = {
   aRate: (tick) => `${formatDecimal(tick * 100, 0)}%`,
@@ -23,7 +24,7 @@ function clamp(value, minimum, maximum) {
 /** Returns the path of a period's marker: a diamond for an incomplete year, otherwise a circle. */
 export function drawMarker({ x, y }, radius, isDiamond) {
   if (isDiamond) {
-    const reach = radius * 1.4;
+    const reach = radius * DIAMOND_SCALE;
     return `M${x - reach} ${y}L${x} ${y - reach}L${x + reach} ${y}L${x} ${y + reach}Z`;
   }
   const arc = `a${radius} ${radius} 0 1 0`;
@@ -58,7 +59,7 @@ function layOutTimeLabels(periods, getX, { pitch, width }) {
     text: String(year),
     x: Math.min(
       getX((years.indexOf(year) + years.lastIndexOf(year)) / 2),
-      width - YEAR_LABEL_WIDTH / 2 + PLOT_RIGHT,
+      width - YEAR_LABEL_WIDTH / 2,
     ),
   }));
   for (let interval = 1; ; interval += 1) {

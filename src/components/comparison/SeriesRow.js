@@ -4,23 +4,22 @@ import { View } from 'react-native';
 import { createStylesHook } from '../../theme/useTheme.js';
 import { LetterBreakdown } from '../charts/LetterBreakdown.js';
 import { Caption } from '../common/AppText.js';
-import { CompactFigures } from '../course/CompactFigures.js';
+import { FigureHeading } from '../course/FigureHeading.js';
 import { NameWithTags } from '../course/NameWithTags.js';
 
 /** One series of a comparison as text: its figures, and each letter's percentage and count. */
 export function SeriesRow({ summary, color }) {
   const styles = useStyles();
-  const otherMarks = describeOtherMarks(summary.counts, {});
+  const otherMarks = describeOtherMarks(summary.counts);
   return (
     <View style={styles.row}>
       <View style={styles.heading}>
         <View style={[styles.mark, { backgroundColor: color }]} />
-        <View accessible style={styles.text}>
+        <FigureHeading summary={summary}>
           <NameWithTags name={summary.name} summary={summary} />
           {summary.title ? <Caption>{summary.title}</Caption> : null}
           <Caption>{describeEnrollment(summary)}</Caption>
-        </View>
-        <CompactFigures summary={summary} />
+        </FigureHeading>
       </View>
       <LetterBreakdown counts={summary.counts} />
       {otherMarks && <Caption>{otherMarks}, not in the rates</Caption>}
@@ -30,7 +29,6 @@ export function SeriesRow({ summary, color }) {
 
 const useStyles = createStylesHook(({ radii, spacing }) => ({
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  heading: { flexDirection: 'row', gap: spacing.sm },
-  mark: { width: 4, marginVertical: spacing.xs / 2, borderRadius: radii.full },
-  text: { flex: 1 },
+  heading: { paddingLeft: spacing.md },
+  mark: { position: 'absolute', top: 2, bottom: 2, left: 0, width: 4, borderRadius: radii.full },
 }));

@@ -47,7 +47,7 @@ export function CourseDetail({ course }) {
         {hasRecords && (
           <ShareButton
             label="Share course"
-            composeMessage={() => composeCourseMessage(view, { course, school })}
+            composeMessage={() => composeCourseMessage(view, { course, school, range })}
           />
         )}
         <SaveButton course={course} />

@@ -1,12 +1,11 @@
-import { SMALL_SAMPLE_TEXT } from '@gradeline/domain/summaryText';
-import { INCOMPLETE_YEAR_TEXT } from '@gradeline/domain/trendText';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../theme/useTheme.js';
 import { AppText } from '../common/AppText.js';
-import { Tag } from '../common/Tag.js';
 
-/** The name of a summary or period, followed by the caveats that apply to its figures. */
+import { CaveatTags } from './CaveatTags.js';
+
+/** A line of text followed by the CaveatTags of `summary`. */
 export function NameWithTags({ name, summary, variant = 'bodyStrong', color }) {
   const styles = useStyles();
   return (
@@ -14,8 +13,7 @@ export function NameWithTags({ name, summary, variant = 'bodyStrong', color }) {
       <AppText variant={variant} color={color} style={styles.name}>
         {name}
       </AppText>
-      {summary.isSmallSample && <Tag label={SMALL_SAMPLE_TEXT} tone="warning" />}
-      {summary.missingTerms?.length > 0 && <Tag label={INCOMPLETE_YEAR_TEXT} tone="warning" />}
+      <CaveatTags summary={summary} />
     </View>
   );
 }

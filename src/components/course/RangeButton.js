@@ -1,9 +1,5 @@
-import {
-  createCustomRange,
-  formatTermSpan,
-  listPresetRanges,
-  listTerms,
-} from '@gradeline/domain/termRanges';
+import { describeTermsInRange } from '@gradeline/domain/summaryText';
+import { createCustomRange, listPresetRanges, listTerms } from '@gradeline/domain/termRanges';
 import { useState } from 'react';
 
 import { useSchool } from '../../navigation/SchoolContext.js';
@@ -18,10 +14,10 @@ const CUSTOM_LABEL = 'Custom';
 function PresetList({ terms, range, onSelectRange, onSelectCustom }) {
   const presets = listPresetRanges(useSchool());
   const options = [
-    ...presets.map(({ kind, label, firstTerm, lastTerm }) => ({
-      value: kind,
-      label,
-      description: formatTermSpan(firstTerm ?? terms[0], lastTerm ?? terms.at(-1)),
+    ...presets.map((preset) => ({
+      value: preset.kind,
+      label: preset.label,
+      description: describeTermsInRange(terms, preset),
     })),
     {
       value: 'custom',

@@ -34,7 +34,7 @@ export const SummaryCard = memo(function SummaryCard({ course, view, range, onCh
   const { summary, terms, excludedCount } = view;
   const unsupportedReason = findUnsupportedReason('aRate', summary, { course, school });
   const hasLetters = unsupportedReason === null;
-  const otherMarks = describeOtherMarks(summary.counts, school);
+  const otherMarks = describeOtherMarks(summary.counts, school.otherMarks);
   const notes = [
     otherMarks && (hasLetters ? `${otherMarks}, not in the rates` : otherMarks),
     describeExcludedStudents(excludedCount),
@@ -48,7 +48,7 @@ export const SummaryCard = memo(function SummaryCard({ course, view, range, onCh
             <NameWithTags
               name={joinDetails([
                 hasLetters && describeGradedCount(summary),
-                describeCoverage(terms),
+                describeCoverage(terms, range),
               ])}
               summary={summary}
               variant="caption"

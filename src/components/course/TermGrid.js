@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { createStylesHook } from '../../theme/useTheme.js';
 import { AppText } from '../common/AppText.js';
-import { CardList } from '../common/Card.js';
 import { Touchable } from '../common/Touchable.js';
 
 /** Offers chronological `terms` as one row per year, newest first, and one column per season. */
@@ -15,14 +14,15 @@ export function TermGrid({ terms, onSelect }) {
 
   function renderCell(term, year) {
     const termLabel = formatTermLabel({ term, year });
-    if (!terms.includes(termLabel)) return <View key={term} style={styles.cell} />;
+    const isDisabled = !terms.includes(termLabel);
     return (
       <Touchable
         key={term}
         borderless
         aria-label={termLabel}
+        disabled={isDisabled}
         onPress={() => onSelect(termLabel)}
-        style={[styles.cell, styles.button]}
+        style={[styles.cell, isDisabled && styles.disabled]}
       >
         <AppText variant="captionStrong">{term}</AppText>
       </Touchable>
@@ -30,32 +30,35 @@ export function TermGrid({ terms, onSelect }) {
   }
 
   return (
-    <CardList>
+    <View style={styles.grid}>
       {years.map((year) => (
         <View key={year} style={styles.row}>
-          <AppText variant="figure">{year}</AppText>
+          <AppText variant="figure" style={styles.year}>
+            {year}
+          </AppText>
           <View style={styles.cells}>{seasons.map((term) => renderCell(term, year))}</View>
         </View>
       ))}
-    </CardList>
+    </View>
   );
 }
 
-const useStyles = createStylesHook(({ colors, radii, sizes, spacing }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    padding: spacing.sm,
-    paddingLeft: spacing.md,
-  },
+const useStyles = createStylesHook(({ colors, opacities, radii, sizes, spacing }) => ({
+  grid: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  year: { minWidth: 48 },
   cells: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  cell: { flexGrow: 1, minWidth: '21%' },
-  button: {
+  cell: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.tile,
-    backgroundColor: colors.background,
+    backgroundColor: colors.surface,
   },
+  disabled: { opacity: opacities.disabled, backgroundColor: 'transparent' },
 }));

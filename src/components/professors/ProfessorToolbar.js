@@ -10,7 +10,7 @@ export function ProfessorToolbar({ list }) {
   const styles = useStyles();
   return (
     <View style={styles.toolbar}>
-      <Caption>Pick 2 to 4 to compare</Caption>
+      <Caption style={styles.hint}>Pick 2 to 4 to compare</Caption>
       <SortButton
         options={PROFESSOR_SORT_OPTIONS}
         selectedValue={list.sortOrder}
@@ -30,4 +30,5 @@ const useStyles = createStylesHook(({ spacing }) => ({
     // The sort button's touch target already supplies the space around this row.
     marginVertical: -spacing.md,
   },
+  hint: { paddingVertical: spacing.md },
 }));

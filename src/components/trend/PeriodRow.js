@@ -1,19 +1,18 @@
-import { formatQuantity } from '@gradeline/domain/formatting';
 import { describeGradedCount, describeOtherMarks } from '@gradeline/domain/summaryText';
 import { formatFigure } from '@gradeline/domain/supportedFigures';
 import { hasFigures } from '@gradeline/domain/trendSeries';
-import { GAP_TEXT, describePeriod } from '@gradeline/domain/trendText';
+import { GAP_TEXT, describePeriod, listPeriodNotes } from '@gradeline/domain/trendText';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 
+import { useSchool } from '../../navigation/SchoolContext.js';
 import { createStylesHook } from '../../theme/useTheme.js';
+import { LetterBreakdown } from '../charts/LetterBreakdown.js';
 import { StackedBar } from '../charts/StackedBar.js';
 import { AppText, Caption } from '../common/AppText.js';
 import { Touchable } from '../common/Touchable.js';
-import { CompactFigures } from '../course/CompactFigures.js';
-import { NameWithTags } from '../course/NameWithTags.js';
-
-import { PeriodDetails } from './PeriodDetails.js';
+import { CaveatTags } from '../course/CaveatTags.js';
+import { Notes } from '../course/Notes.js';
 
 const BAR_HEIGHT = 16;
 
@@ -23,9 +22,9 @@ function GapRow({ period }) {
     <View accessible aria-label={describePeriod(period)} style={styles.row}>
       <View style={styles.name}>
         <AppText variant="captionStrong">{period.label}</AppText>
-        {period.counts.other > 0 && <Caption>{describeOtherMarks(period.counts, {})}</Caption>}
+        {period.counts.other > 0 && <Caption>{describeOtherMarks(period.counts)}</Caption>}
       </View>
-      <Caption style={styles.bars}>{GAP_TEXT[period.gapReason]}</Caption>
+      <Caption style={styles.gapText}>{GAP_TEXT[period.gapReason]}</Caption>
     </View>
   );
 }
@@ -33,6 +32,7 @@ function GapRow({ period }) {
 /** A term's or year's bar, which expands to its counts. `coursePeriod` adds the whole course's. */
 export const PeriodRow = memo(function PeriodRow({ period, coursePeriod }) {
   const styles = useStyles();
+  const school = useSchool();
   const [isExpanded, setIsExpanded] = useState(false);
   if (!hasFigures(period)) return <GapRow period={period} />;
   return (
@@ -44,8 +44,9 @@ export const PeriodRow = memo(function PeriodRow({ period, coursePeriod }) {
       >
         <View style={styles.row}>
           <View style={styles.name}>
-            <NameWithTags name={period.label} summary={period} variant="captionStrong" />
+            <AppText variant="captionStrong">{period.label}</AppText>
             <Caption>{describeGradedCount(period)}</Caption>
+            <CaveatTags summary={period} />
           </View>
           <View style={styles.bars}>
             <View style={styles.barLine}>
@@ -69,11 +70,8 @@ export const PeriodRow = memo(function PeriodRow({ period, coursePeriod }) {
       </Touchable>
       {isExpanded && (
         <View style={styles.details}>
-          <View style={styles.detailsHeading}>
-            <Caption>{formatQuantity(period.sectionCount, 'section')}</Caption>
-            <CompactFigures summary={period} />
-          </View>
-          <PeriodDetails period={period} />
+          <LetterBreakdown counts={period.counts} />
+          <Notes notes={listPeriodNotes(period, school)} />
         </View>
       )}
     </>
@@ -84,16 +82,19 @@ const useStyles = createStylesHook(({ sizes, spacing }) => ({
   row: {
     minHeight: sizes.control,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    alignContent: 'center',
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm + 2,
   },
-  name: { minWidth: 92, maxWidth: '55%' },
-  bars: { flex: 1 },
+  name: { minWidth: 92, alignItems: 'flex-start' },
+  gapText: { flex: 1 },
+  // With large text the bars no longer fit beside the name and move below it.
+  bars: { flexGrow: 1 },
   barLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  bar: { flex: 1 },
-  rate: { minWidth: 62, textAlign: 'right' },
+  bar: { width: 72, flexGrow: 1 },
+  rate: { minWidth: 66, textAlign: 'right' },
   details: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  detailsHeading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 }));

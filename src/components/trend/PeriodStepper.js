@@ -1,28 +1,30 @@
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../theme/useTheme.js';
+import { Caption } from '../common/AppText.js';
 import { IconButton } from '../common/IconButton.js';
-import { NameWithTags } from '../course/NameWithTags.js';
 
-/** Names the selected period and moves by one, which a finger cannot do on a dense chart. */
-export function PeriodStepper({ period, unit, canStep, onStep }) {
+/** Moves the selection by one period, which a finger cannot do on a dense chart. */
+export function PeriodStepper({ unit, onStep }) {
   const styles = useStyles();
   return (
     <View style={styles.line}>
-      <View style={styles.name}>
-        <NameWithTags name={`Grades in ${period.label}`} summary={period} />
-      </View>
-      {canStep && (
-        <>
-          <IconButton icon="chevronLeft" label={`Previous ${unit}`} onPress={() => onStep(-1)} />
-          <IconButton icon="chevronRight" label={`Next ${unit}`} onPress={() => onStep(1)} />
-        </>
-      )}
+      <IconButton
+        icon="chevronLeft"
+        label={`Previous ${unit}`}
+        onPress={() => onStep(-1)}
+        isPlain
+      />
+      <Caption isCentered style={styles.hint}>
+        Tap or drag to read a {unit}
+      </Caption>
+      <IconButton icon="chevronRight" label={`Next ${unit}`} onPress={() => onStep(1)} isPlain />
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ spacing }) => ({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flex: 1 },
+  // The buttons' touch targets supply the space around this row.
+  line: { flexDirection: 'row', alignItems: 'center', margin: -spacing.sm },
+  hint: { flex: 1 },
 }));

@@ -61,7 +61,7 @@ export function ProfessorChip({ professors, professor, onSelect }) {
       />
       <Sheet
         isVisible={isSheetVisible}
-        title="Show a professor against the course"
+        title="Choose a professor"
         onClose={() => setIsSheetVisible(false)}
       >
         <ProfessorOptions

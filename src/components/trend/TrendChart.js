@@ -1,9 +1,9 @@
 import { listSupportedFigures } from '@gradeline/domain/supportedFigures';
 import { hasFigures } from '@gradeline/domain/trendSeries';
 import {
-  GAP_TEXT,
   describeGaps,
   describeMarkers,
+  describeMissingTerms,
   describePeriod,
   describeTrend,
 } from '@gradeline/domain/trendText';
@@ -17,11 +17,9 @@ import { LineCursor } from '../charts/LineCursor.js';
 import { LinePlot } from '../charts/LinePlot.js';
 import { Scrubber } from '../charts/Scrubber.js';
 import { layOutLineChart } from '../charts/lineChartLayout.js';
-import { Caption } from '../common/AppText.js';
 import { Card } from '../common/Card.js';
 import { Notes } from '../course/Notes.js';
 
-import { PeriodDetails } from './PeriodDetails.js';
 import { PeriodReadout } from './PeriodReadout.js';
 import { PeriodStepper } from './PeriodStepper.js';
 
@@ -44,7 +42,9 @@ function useChartModel({ periods, coursePeriods }, unit) {
       notes: [
         describeGaps(coursePeriods ?? periods, unit),
         coursePeriods &&
-          periods.some((period) => !hasFigures(period)) &&
+          periods.some(
+            (period, index) => hasFigures(coursePeriods[index]) && !hasFigures(period),
+          ) &&
           `The professor's line breaks where a ${unit} has no figures under their name.`,
         describeMarkers(periodLists.flat()),
       ],
@@ -66,44 +66,33 @@ export function TrendChart({ view, unit, professor }) {
   const figureColors = lineColors.at(-1);
 
   return (
-    <>
-      <Card style={styles.card}>
-        {professor && (
-          <Legend
-            items={[
-              { label: professor.name, color: figureColors.aRate },
-              { label: 'Whole course', color: lineColors[0].aRate },
-            ]}
-          />
-        )}
-        <PeriodReadout period={period} coursePeriod={coursePeriod} figureColors={figureColors} />
-        <Scrubber
-          label={spokenSummary}
-          valueText={describePeriod(period, coursePeriod)}
-          onScrub={scrubTo}
-          onStep={moveSelection}
-        >
-          <LinePlot layout={layout} lineColors={lineColors} />
-          <LineCursor
-            layout={layout}
-            index={selectedIndex}
-            period={period}
-            figureColors={figureColors}
-          />
-        </Scrubber>
-        <Notes notes={notes} />
-      </Card>
-      <Card style={styles.card}>
-        <PeriodStepper
-          period={period}
-          unit={unit}
-          canStep={view.periods.length > 1}
-          onStep={moveSelection}
+    <Card style={styles.card}>
+      {professor && (
+        <Legend
+          items={[
+            { label: professor.name, color: figureColors.aRate },
+            { label: 'Whole course', color: lineColors[0].aRate },
+          ]}
         />
-        {!hasFigures(period) && <Caption>{GAP_TEXT[period.gapReason]}</Caption>}
-        <PeriodDetails period={period} />
-      </Card>
-    </>
+      )}
+      <PeriodReadout period={period} coursePeriod={coursePeriod} figureColors={figureColors} />
+      <Scrubber
+        label={spokenSummary}
+        valueText={describePeriod(period, coursePeriod)}
+        onScrub={scrubTo}
+        onStep={moveSelection}
+      >
+        <LinePlot layout={layout} lineColors={lineColors} />
+        <LineCursor
+          layout={layout}
+          index={selectedIndex}
+          period={period}
+          figureColors={figureColors}
+        />
+      </Scrubber>
+      {view.periods.length > 1 && <PeriodStepper unit={unit} onStep={moveSelection} />}
+      <Notes notes={[...notes, describeMissingTerms(period)]} hasDivider />
+    </Card>
   );
 }
 

@@ -64,6 +64,7 @@ export function TrendView({ course }) {
     () => buildTrendView(course, school, { unit, professorId: professor?.id }),
     [course, school, unit, professor],
   );
+  const changeCard = view.change && <ChangeCard change={view.change} />;
 
   return (
     <Screen>
@@ -101,11 +102,12 @@ export function TrendView({ course }) {
               )}
             </ChipGroup>
             <TrendContent mode={mode} view={view} unit={unit} professor={professor} />
+            {mode === 'line' && changeCard}
           </>
         }
         footer={
           <>
-            {view.change && <ChangeCard change={view.change} />}
+            {mode === 'bars' && changeCard}
             <Notes notes={[describeRemainder(view.remainder, unit)]} />
             <SourceFooter />
           </>

@@ -1,0 +1,56 @@
+import {
+  FIGURE_LABELS,
+  formatFigure,
+  listSupportedFigures,
+} from '@gradeline/domain/supportedFigures';
+import { View } from 'react-native';
+
+import { useIsTextLarge } from '../../hooks/useIsTextLarge.js';
+import { createStylesHook } from '../../theme/useTheme.js';
+import { AppText, Caption } from '../common/AppText.js';
+
+import { FigureButton } from './FigureButton.js';
+
+/**
+ * Text, given as `children`, beside the supported figures of a summary. `figureColors` maps a figure
+ * name to a color value.
+ */
+export function FigureHeading({ summary, variant = 'figure', figureColors, children }) {
+  const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
+
+  function renderFigure(figureName) {
+    const valueText = formatFigure(figureName, summary);
+    return (
+      <FigureButton
+        key={figureName}
+        figureName={figureName}
+        summary={summary}
+        valueText={valueText}
+        style={!isTextLarge && styles.trailingFigure}
+      >
+        <AppText variant={variant} style={figureColors && { color: figureColors[figureName] }}>
+          {valueText}
+        </AppText>
+        <Caption>{FIGURE_LABELS[figureName]}</Caption>
+      </FigureButton>
+    );
+  }
+
+  return (
+    <View style={isTextLarge ? styles.column : styles.row}>
+      <View accessible style={!isTextLarge && styles.text}>
+        {children}
+      </View>
+      <View style={styles.figures}>{listSupportedFigures(summary).map(renderFigure)}</View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ spacing }) => ({
+  row: { flexDirection: 'row', gap: spacing.xs },
+  column: { gap: spacing.xs },
+  text: { flex: 1 },
+  figures: { flexDirection: 'row', gap: spacing.md },
+  trailingFigure: { alignItems: 'flex-end' },
+}));
