@@ -1,3 +1,5 @@
+import { MINIMUM_GROUP_SIZE } from '@gradeline/domain/gradeCounts';
+
 export const METHOD_SECTIONS = [
   {
     title: 'A rate and GPA',
@@ -5,6 +7,6 @@ export const METHOD_SECTIONS = [
   },
   {
     title: "Never one student's grade",
-    text: 'A section with fewer than 5 graded students is only shown together with others.',
+    text: `A section with fewer than ${MINIMUM_GROUP_SIZE} graded students is only shown together with others.`,
   },
 ];
