@@ -33,14 +33,26 @@ export function maxBy(items, getScore) {
 /** Caches the results of a one-argument function. A call that throws is not cached. */
 export function memoize(compute) {
   const cache = new Map();
+  let lastArgument;
+  let lastResult;
   return (argument) => {
+    // Comparing with the previous argument is much cheaper than hashing a newly parsed string.
+    if (argument === lastArgument) return lastResult;
     let result = cache.get(argument);
     if (result === undefined) {
       result = compute(argument);
       cache.set(argument, result);
     }
+    lastArgument = argument;
+    lastResult = result;
     return result;
   };
+}
+
+/** Like memoize, for two arguments. */
+export function memoizePair(compute) {
+  const getCache = memoize((first) => memoize((second) => compute(first, second)));
+  return (first, second) => getCache(first)(second);
 }
 
 /** Comparator by code unit, so the order does not depend on the machine's locale. */

@@ -1,9 +1,9 @@
-import { createHash, createHmac } from 'node:crypto';
+import { createHmac, hash } from 'node:crypto';
 
 const ID_LENGTH = 20;
 
 export function hashText(text) {
-  return createHash('sha256').update(text).digest('hex').slice(0, ID_LENGTH);
+  return hash('sha256', text).slice(0, ID_LENGTH);
 }
 
 /**

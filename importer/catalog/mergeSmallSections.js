@@ -2,11 +2,15 @@ import { combineGpas } from '@gradeline/domain/gpa';
 import { countGraded, MINIMUM_GROUP_SIZE, sumCounts } from '@gradeline/domain/gradeCounts';
 import { compareTermLabels, parseTermLabel } from '@gradeline/domain/terms';
 
-import { groupBy, maxBy, sumBy } from '../collections.js';
+import { groupBy, maxBy, memoize, sumBy } from '../collections.js';
 
 const getTerm = (section) => section.termLabel;
 const getInstructor = (section) => section.instructorId;
-const getInstructorAndTerm = (section) => `${section.instructorId}\t${section.termLabel}`;
+const parseTerm = memoize(parseTermLabel);
+
+const poolByTerm = (sections) => [...groupBy(sections, getTerm).values()];
+const poolByInstructor = (sections) => [...groupBy(sections, getInstructor).values()];
+const poolByBoth = (sections) => poolByTerm(sections).flatMap(poolByInstructor);
 
 function isLargeEnough(sections) {
   return sumBy(sections, countGraded) >= MINIMUM_GROUP_SIZE;
@@ -27,8 +31,8 @@ function countLostAttributes(sections) {
 function partitionGradedSections(sections) {
   const pools = [];
   let remainder = sections;
-  for (const getKey of [getInstructorAndTerm, getInstructor, getTerm]) {
-    const candidates = groupBy(remainder, getKey).values();
+  for (const createPools of [poolByBoth, poolByInstructor, poolByTerm]) {
+    const candidates = createPools(remainder);
     remainder = [];
     for (const pool of candidates) {
       if (isLargeEnough(pool)) pools.push(pool);
@@ -48,9 +52,10 @@ function partitionGradedSections(sections) {
 }
 
 function createGradeGroup(sections) {
-  const coveredTerms = [...new Set(sections.map(getTerm))].sort(compareTermLabels);
-  const { term = null, year = null } =
-    coveredTerms.length === 1 ? parseTermLabel(coveredTerms[0]) : {};
+  const coveredTerms = isUniform(sections, getTerm)
+    ? [sections[0].termLabel]
+    : [...new Set(sections.map(getTerm))].sort(compareTermLabels);
+  const { term = null, year = null } = coveredTerms.length === 1 ? parseTerm(coveredTerms[0]) : {};
   const hasMixedInstructors = !isUniform(sections, getInstructor);
   const { a, b, c, d, f, other } = sumCounts(sections);
   const { gpa, gpaSource } = combineGpas(sections);
@@ -85,8 +90,7 @@ export function mergeSmallSections(sections) {
   const ungradedSections = publishableSections.filter(
     (section) => countGraded(section) === 0 && section.other > 0,
   );
-  return [
-    ...partitionGradedSections(gradedSections),
-    ...groupBy(ungradedSections, getTerm).values(),
-  ].map(createGradeGroup);
+  return [...partitionGradedSections(gradedSections), ...poolByTerm(ungradedSections)].map(
+    createGradeGroup,
+  );
 }

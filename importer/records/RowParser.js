@@ -1,10 +1,15 @@
 import { countGraded } from '@gradeline/domain/gradeCounts';
 import { formatTermLabel } from '@gradeline/domain/terms';
 
+import { memoizePair } from '../collections.js';
 import { countStudents } from '../sections.js';
 
 import { MASKED, parseEmptyCell } from './cellParsers.js';
 import { CellError } from './cellValues.js';
+
+// Reusing one string per term and per name makes the later lookups by them cheap.
+const joinNames = memoizePair((lastName, firstName) => [lastName, firstName].join(', '));
+const getTermLabel = memoizePair((term, year) => formatTermLabel({ term, year }));
 
 /** Turns the rows of one table into sections and reports every unreadable cell. */
 export class RowParser {
@@ -124,19 +129,19 @@ export class RowParser {
     const parsedTerm = this.#readField('term');
     const year = this.#readField('year') ?? parsedTerm?.year;
     if (!parsedTerm || !this.#isValid) return null;
-    const [column] = this.#header.fieldColumns.term;
+    const column = this.#header.fieldColumns.term[0];
     if (year === null) {
       this.#report(`column "${column.name}" has no year, and no "year" column gives one`);
     } else if (parsedTerm.year !== null && parsedTerm.year !== year) {
       this.#report(`column "${column.name}" gives ${parsedTerm.year} but the year is ${year}`);
     }
-    return formatTermLabel({ term: parsedTerm.term, year });
+    return getTermLabel(parsedTerm.term, year);
   }
 
   #readInstructor() {
     const name = this.#readField('instructor');
     const firstName = this.#readField('instructorFirstName');
-    return name && firstName ? `${name}, ${firstName}` : name || firstName || null;
+    return name && firstName ? joinNames(name, firstName) : name || firstName || null;
   }
 
   #readSectionId() {

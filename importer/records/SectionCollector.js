@@ -37,18 +37,19 @@ export class SectionCollector {
   }
 
   addRow(row, tableName, reportProblem) {
-    const { section, sectionId, rowNumber } = row;
+    const { section, sectionId, symbolCounts, rowNumber } = row;
     if (!this.#firstRowsByTerm.has(section.termLabel)) {
       this.#firstRowsByTerm.set(section.termLabel, new Map());
     }
     if (row.isMasked) return;
 
-    const firstRows = this.#firstRowsByTerm.get(section.termLabel);
-    const key = `${getCourseKey(section)}\t${sectionId}`;
-    const signature = row.symbolCounts.join();
-    const firstRow = firstRows.get(key);
+    const firstRowsByCourse = this.#firstRowsByTerm.get(section.termLabel);
+    const courseKey = getCourseKey(section);
+    if (!firstRowsByCourse.has(courseKey)) firstRowsByCourse.set(courseKey, new Map());
+    const firstRows = firstRowsByCourse.get(courseKey);
+    const firstRow = firstRows.get(sectionId);
     if (!firstRow) {
-      firstRows.set(key, { tableName, rowNumber, signature, laterSignatures: null });
+      firstRows.set(sectionId, { tableName, rowNumber, symbolCounts, signatures: null });
       this.sections.push(section);
     } else if (firstRow.tableName !== tableName) {
       reportProblem(
@@ -57,8 +58,8 @@ export class SectionCollector {
           'Keep one copy of each term in the records directory.',
       );
     } else if (sectionId === '') {
-      this.#addRowWithoutId(row, signature, firstRow);
-    } else if (signature === firstRow.signature) {
+      this.#addRowWithoutId(row, firstRow);
+    } else if (symbolCounts.join() === firstRow.symbolCounts.join()) {
       this.repeatedRowCount += row.sourceRowCount;
     } else {
       reportProblem(
@@ -69,10 +70,11 @@ export class SectionCollector {
     }
   }
 
-  #addRowWithoutId(row, signature, firstRow) {
-    firstRow.laterSignatures ??= new Set();
-    const isIdentical = signature === firstRow.signature || firstRow.laterSignatures.has(signature);
-    firstRow.laterSignatures.add(signature);
+  #addRowWithoutId(row, firstRow) {
+    const signature = row.symbolCounts.join();
+    firstRow.signatures ??= new Set([firstRow.symbolCounts.join()]);
+    const isIdentical = firstRow.signatures.has(signature);
+    firstRow.signatures.add(signature);
     if (isIdentical && isDistinctive(row)) {
       if (this.#deduplicateIdenticalRows) {
         this.repeatedRowCount += row.sourceRowCount;

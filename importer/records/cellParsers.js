@@ -17,6 +17,9 @@ import {
 import { describeMergedGrade, isMergedGrade, mapGradeSymbols } from './gradeSymbols.js';
 import { parseTerm, parseYear } from './termSpellings.js';
 
+const PLAIN_COUNT_PATTERN = /^\d{1,4}$/;
+const PLAIN_ID_PATTERN = /^[1-9]\d{0,11}$/;
+
 /** The parsed value of a cell that holds one of the profile's maskValues. */
 export const MASKED = Symbol('masked');
 
@@ -42,6 +45,7 @@ function createGradeSymbolParser(profile) {
 /** Returns a parser per field. They are memoized because cell values repeat heavily. */
 export function createCellParsers(profile) {
   const maskValues = profile.maskValues.map(normalizeName);
+  const hasNumericMask = maskValues.some((value) => PLAIN_COUNT_PATTERN.test(value));
   const allowMask = (parse) => (value) =>
     maskValues.includes(normalizeName(value)) ? MASKED : parse(value);
   const parsers = {
@@ -65,5 +69,16 @@ export function createCellParsers(profile) {
       throw new CellError(`must be empty or one of "maskValues", got ${quoteValue(value)}`);
     }),
   };
-  return Object.fromEntries(Object.entries(parsers).map(([name, parse]) => [name, memoize(parse)]));
+  const memoizedParsers = Object.fromEntries(
+    Object.entries(parsers).map(([field, parse]) => [field, memoize(parse)]),
+  );
+  // Most cells are plain digits, which are quicker to test for than to look up.
+  return {
+    ...memoizedParsers,
+    count: (value) =>
+      PLAIN_COUNT_PATTERN.test(value) && !hasNumericMask
+        ? Number(value)
+        : memoizedParsers.count(value),
+    section: (value) => (PLAIN_ID_PATTERN.test(value) ? value : memoizedParsers.section(value)),
+  };
 }

@@ -3,6 +3,7 @@ import { MAXIMUM_CELL_COUNT_VALUE, MAXIMUM_CODE_LENGTH, MAXIMUM_TEXT_LENGTH } fr
 export const PERCENTAGE_REASON = 'percentages cannot give A to F counts';
 
 const COUNT_PATTERN = /^(\d+|[1-9]\d{0,2}(?:[,'’\s]\d{3})+)(?:[.,]0{1,2})?$/;
+const PLAIN_TEXT_PATTERN = /^[!-~]+( [!-~]+)*$/;
 const ABSENT_GPA_PATTERN = /^(|n\/?a|nan|null|-+)$/i;
 
 /** A cell that cannot be read. The message continues the phrase `column "name" ...`. */
@@ -22,6 +23,7 @@ export function quoteValue(value) {
 }
 
 function cleanText(value) {
+  if (PLAIN_TEXT_PATTERN.test(value)) return value;
   return value
     .replace(/[\u00AD\u200B\u200E\u200F\u2060\uFEFF]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
@@ -42,14 +44,19 @@ export function parseCode(value) {
   return parseText(value, MAXIMUM_CODE_LENGTH).replace(/\.0?$/, '');
 }
 
+function explainInvalidCount(text) {
+  if (/^[1-9]\d{0,2}\.\d{3}$/.test(text)) return 'ambiguous; remove any thousands separator';
+  if (/%|^\d*[.,]\d+$/.test(text)) return PERCENTAGE_REASON;
+  return 'if it marks a withheld row, add it to "maskValues"';
+}
+
 /** Parses "14", "14.0" or "1,436". Returns null for a blank cell. */
 export function parseCount(value) {
   const text = cleanText(value);
   if (text === '') return null;
   const match = COUNT_PATTERN.exec(text);
   if (!match) {
-    const isShare = /%|^\d*[.,](\d{1,2}|\d{4,})$/.test(text);
-    const hint = isShare ? PERCENTAGE_REASON : 'if it marks a withheld row, add it to "maskValues"';
+    const hint = explainInvalidCount(text);
     throw new CellError(`must be a non-negative integer, got ${quoteValue(text)} (${hint})`);
   }
   const count = Number(match[1].replace(/\D/g, ''));

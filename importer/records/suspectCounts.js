@@ -16,6 +16,7 @@ function calculateGcd(first, second) {
 }
 
 function findSharedFactor(sections) {
+  if (sections.length * COUNT_FIELDS.length < MINIMUM_SHARED_FACTOR_COUNT) return null;
   let factor = 0;
   let nonzeroCount = 0;
   for (const section of sections) {

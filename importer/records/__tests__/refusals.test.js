@@ -18,7 +18,7 @@ const TEXT = createCsv([{ instructor: 'Núñez, Ana', a: 10 }]);
 
 test.each([
   [{ a: -1 }, 'column "a" must be a non-negative integer, got "-1"'],
-  [{ a: '1.436' }, 'column "a" must be a non-negative integer, got "1.436"'],
+  [{ a: '1.436' }, 'column "a" must be a non-negative integer, got "1.436" (ambiguous'],
   [{ a: '1.000' }, 'column "a" must be a non-negative integer, got "1.000"'],
   [{ a: '<5' }, 'add it to "maskValues"'],
   [{ a: '45.2%' }, 'percentages cannot give A to F counts'],
