@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { countRemainingSearches } from '@gradeline/domain/quota';
+import { withTimeout } from '@gradeline/domain/withTimeout';
 import { HttpsError } from 'firebase-functions/https';
 
 import { isRecheckDue } from '../entitlements/entitlementRules.js';
 import { recheckEntitlement } from '../entitlements/recheckEntitlement.js';
 import { describeQuota, readQuotaState, recordSearch } from '../quota/quotaState.js';
 import { isReplay } from '../quota/searchUsage.js';
-import { withTimeout } from '../withTimeout.js';
 
 const NO_MATCHES = { results: [], matchCount: 0, suggestions: [] };
 

@@ -1,4 +1,4 @@
-import { withTimeout } from '../withTimeout.js';
+import { withTimeout } from '@gradeline/domain/withTimeout';
 
 import { InvalidReceiptError, StoreUnavailableError } from './receiptErrors.js';
 

@@ -1,10 +1,10 @@
+import { withTimeout } from '@gradeline/domain/withTimeout';
 import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../services/ServicesContext.js';
 import { EMPTY_RESULT, createErrorResult } from '../services/billing/billingResults.js';
 import { resyncEntitlement, syncReceipt } from '../services/entitlementSync.js';
 import { REQUEST_TIMEOUT_MS } from '../services/sendRequest.js';
-import { withTimeout } from '../services/withTimeout.js';
 import { useIsAwaitingActivation } from '../stores/accountStore.js';
 import { showToast } from '../stores/toastStore.js';
 

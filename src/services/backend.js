@@ -22,7 +22,7 @@ export function createBackend({ transport, getInstallId }) {
     fetchCourse: (courseId) => getDocument('courses', courseId),
     searchCourses: ({ schoolId, query, requestId }) =>
       callFunction('searchCourses', { schoolId, query, requestId }),
-    getQuota: ({ purchaserId } = {}) => callFunction('getQuota', { purchaserId }),
+    getQuota: () => callFunction('getQuota'),
     syncEntitlement: (receipt) => callFunction('syncEntitlement', { receipt }),
     requestDeletion: () => callFunction('requestDeletion'),
   };

@@ -1,3 +1,5 @@
+import { withTimeout } from '@gradeline/domain/withTimeout';
+
 import {
   dropOutdatedEntitlement,
   refreshAccountStatus,
@@ -7,8 +9,6 @@ import {
   storeUnsyncedReceipt,
   useAccountStore,
 } from '../stores/accountStore.js';
-
-import { withTimeout } from './withTimeout.js';
 
 const STORE_QUERY_TIMEOUT_MS = 3_000;
 

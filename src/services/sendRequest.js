@@ -1,5 +1,6 @@
+import { withTimeout } from '@gradeline/domain/withTimeout';
+
 import { checkIsOffline } from './connectivity.js';
-import { withTimeout } from './withTimeout.js';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 
