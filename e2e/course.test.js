@@ -69,7 +69,7 @@ test('a term range applies to the header, the professors and the comparison', as
   const readEnrollment = () =>
     locateControl(page, /^Amara Okafor,/, 'checkbox')
       .innerText()
-      .then((text) => text.match(/.* students/)[0]);
+      .then((text) => text.match(/.*\sstudents/)[0]);
   const allTermsEnrollment = await readEnrollment();
 
   await selectRange(page, 'Last 2 years');

@@ -65,12 +65,9 @@ export function buildTrendView(course, school, { unit, professorId = null }) {
     professorId === null
       ? course.gradeGroups
       : course.gradeGroups.filter((group) => group.instructorId === professorId);
-  const series = buildTrendSeries(groups, options);
-  const yearSeries =
-    unit === 'year' ? series : buildTrendSeries(groups, { ...options, unit: 'year' });
   return {
-    ...series,
-    change: calculateARateChange(yearSeries.periods),
+    ...buildTrendSeries(groups, options),
+    change: calculateARateChange(groups),
     coursePeriods:
       professorId === null ? null : buildTrendSeries(course.gradeGroups, options).periods,
   };

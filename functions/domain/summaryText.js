@@ -14,6 +14,10 @@ export const DISCLAIMER_SENTENCES = [
 export const NO_RECORD_TEXT = 'No record';
 export const SMALL_SAMPLE_TEXT = 'small sample';
 
+function preventWrapping(text) {
+  return text.replace(/ /g, '\u00a0');
+}
+
 /** Joins the truthy parts with a middle dot. */
 export function joinDetails(parts) {
   return parts.filter(Boolean).join(' · ');
@@ -60,10 +64,11 @@ export function describeGradedCount({ gradedCount }) {
 
 /** Returns text such as "14 sections · 1,320 students". */
 export function describeEnrollment({ sectionCount, gradedCount }) {
-  return joinDetails([
-    formatQuantity(sectionCount, 'section'),
-    formatQuantity(gradedCount, 'student'),
-  ]);
+  return joinDetails(
+    [formatQuantity(sectionCount, 'section'), formatQuantity(gradedCount, 'student')].map(
+      preventWrapping,
+    ),
+  );
 }
 
 /** Returns `{ letter, label, share, percentage, count }` for A to F. At least one must be graded. */
@@ -107,10 +112,12 @@ export function describeOtherMarks({ other }, otherMarks = null) {
 /** Returns text such as "A 10 · B 5 · C 3 · D 1 · F 1 · 2 other", without letters if none are graded. */
 export function describeCounts(counts) {
   const letterFigures = hasLetterGrades(counts) ? listLetterFigures(counts) : [];
-  return joinDetails([
-    ...letterFigures.map(({ label, count }) => `${label}\u00a0${count}`),
-    describeOtherMarks(counts)?.replace(' ', '\u00a0'),
-  ]);
+  return joinDetails(
+    [
+      ...letterFigures.map(({ label, count }) => `${label} ${count}`),
+      describeOtherMarks(counts) ?? '',
+    ].map(preventWrapping),
+  );
 }
 
 /** Accounts for the graded students that no row holds. `unit` is 'professor', 'term' or 'year'. */
@@ -129,7 +136,7 @@ export function describeExcludedStudents(excludedCount) {
 
 /** Names the data source of `school`. */
 export function describeSource({ name, source }) {
-  return source ? `${name}, ${source.name}` : `${name} records`;
+  return source?.name ?? `${name} records`;
 }
 
 /** Returns the spoken summary of grouped bars. `series` are summaries with a `name`. */

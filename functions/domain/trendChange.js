@@ -1,18 +1,28 @@
 import { formatDecimal } from './formatting.js';
-import { calculateARate, countGraded, sumCounts } from './gradeCounts.js';
-import { hasFigures } from './trendSeries.js';
+import { sumCounts } from './gradeCounts.js';
+import { hasLetterGrades, summarizeCounts } from './gradeSummary.js';
+import { createCustomRange, listTerms, selectGroupsInRange } from './termRanges.js';
+import { SEASONS, getTermOrdinal } from './terms.js';
 
-const WINDOW_YEAR_COUNT = 2;
+// Each window spans every season twice. Calendar years would not: the latest is often only a spring.
+const WINDOW_SEASON_COUNT = 2 * SEASONS.length;
+const MINIMUM_WINDOW_TERM_COUNT = 2;
 const MINIMUM_WINDOW_GRADED_COUNT = 30;
 const MINIMUM_CHANGE_POINTS = 1;
 
-function summarizeWindow(yearPeriods) {
-  const counts = sumCounts(yearPeriods.map((period) => period.counts));
-  return {
-    years: yearPeriods.map((period) => period.year),
-    gradedCount: countGraded(counts),
-    aRate: calculateARate(counts),
-  };
+function listTermsNear(terms, endTerm) {
+  const endOrdinal = getTermOrdinal(endTerm);
+  return terms.filter((term) => Math.abs(getTermOrdinal(term) - endOrdinal) < WINDOW_SEASON_COUNT);
+}
+
+function summarizeWindow(allGroups, terms) {
+  const range = createCustomRange(terms[0], terms.at(-1));
+  const { groups } = selectGroupsInRange(allGroups, range);
+  return { terms, range, ...summarizeCounts(sumCounts(groups)) };
+}
+
+function hasEnoughData({ terms, gradedCount }) {
+  return terms.length >= MINIMUM_WINDOW_TERM_COUNT && gradedCount >= MINIMUM_WINDOW_GRADED_COUNT;
 }
 
 // The change is taken between the rounded rates, so that the sentence's arithmetic is exact.
@@ -21,17 +31,19 @@ function roundToTenthsOfPoint(share) {
 }
 
 /**
- * Compares the A rate of the first two and the last two years that have letter grades.
- * Returns `{ direction: 'up' | 'down' | 'level', points, earlier, later }`, or null when the
- * windows would overlap or either has too few graded students.
+ * Compares the A rate of the groups' first two years with that of their last two. Returns
+ * `{ direction: 'up' | 'down' | 'level', points, earlier, later }`, where a window has a `range`
+ * and an `aRate`. Returns null when the windows overlap or either has too little data.
  */
-export function calculateARateChange(yearPeriods) {
-  const gradedYears = yearPeriods.filter(hasFigures);
-  if (gradedYears.length < 2 * WINDOW_YEAR_COUNT) return null;
+export function calculateARateChange(groups) {
+  const terms = listTerms(groups.filter(hasLetterGrades));
+  if (terms.length === 0) return null;
 
-  const earlier = summarizeWindow(gradedYears.slice(0, WINDOW_YEAR_COUNT));
-  const later = summarizeWindow(gradedYears.slice(-WINDOW_YEAR_COUNT));
-  if (Math.min(earlier.gradedCount, later.gradedCount) < MINIMUM_WINDOW_GRADED_COUNT) return null;
+  const [earlier, later] = [terms[0], terms.at(-1)].map((endTerm) =>
+    summarizeWindow(groups, listTermsNear(terms, endTerm)),
+  );
+  const isOverlapping = earlier.terms.includes(later.terms[0]);
+  if (isOverlapping || !hasEnoughData(earlier) || !hasEnoughData(later)) return null;
 
   const change = (roundToTenthsOfPoint(later.aRate) - roundToTenthsOfPoint(earlier.aRate)) / 10;
   const points = Math.abs(change);

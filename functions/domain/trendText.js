@@ -74,9 +74,12 @@ export function describeMissingTerms(period) {
 }
 
 /** Returns text such as "310 graded · 3 sections", or the reason for the period's gap. */
-export function describePeriodSize(period) {
+export function describePeriodSize(period, { hasSections }) {
   if (!hasFigures(period)) return GAP_TEXT[period.gapReason];
-  return joinDetails([describeGradedCount(period), formatQuantity(period.sectionCount, 'section')]);
+  return joinDetails([
+    describeGradedCount(period),
+    hasSections && formatQuantity(period.sectionCount, 'section'),
+  ]);
 }
 
 /** Returns what a period's A rate and letter counts do not say. An item may be null. */
@@ -103,12 +106,11 @@ export function describePeriod(period, coursePeriod = null) {
 
 /** Returns `{ headline, detail }` for a result of calculateARateChange. The subject is "A rate". */
 export function describeChange({ direction, points, earlier, later }) {
-  const describeWindow = ({ aRate, years }) =>
-    `${formatPercentage(aRate)} in ${joinWithAnd(years)}`;
+  const describeWindow = ({ aRate, range }) => `${formatPercentage(aRate)} from ${range.label}`;
   return {
     headline:
       direction === 'level' ? 'about the same' : `${direction} ${formatDecimal(points, 1)} points`,
-    detail: `${describeWindow(later)}, ${describeWindow(earlier)}.`,
+    detail: `${describeWindow(later)}, against ${describeWindow(earlier)}.`,
   };
 }
 

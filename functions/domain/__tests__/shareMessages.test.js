@@ -19,7 +19,7 @@ test('a course message has the figures, the source and the disclaimer', () => {
     'A rate 50.0%, GPA 3.10, 20 graded',
     'A 50.0% (10), B 25.0% (5), C 15.0% (3), D 5.0% (1), F 5.0% (1)',
     '',
-    'Source: Lakemont State University, Office of the Registrar',
+    'Source: Office of the Registrar',
     'https://example.org/grades',
     'Past distributions do not predict future results. Gradeline has no link to any university.',
   ]);

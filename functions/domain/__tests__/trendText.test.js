@@ -23,7 +23,7 @@ describe('the change sentence', () => {
 
     expect(describeChange(change)).toEqual({
       headline: 'up 12.5 points',
-      detail: '50.0% in 2023 and 2024, 37.5% in 2020 and 2021.',
+      detail: '50.0% from Fall 2023 to Fall 2024, against 37.5% from Fall 2020 to Fall 2021.',
     });
   });
 
@@ -48,8 +48,24 @@ describe('the change sentence', () => {
     expect(describeChange(change).headline).toBe('about the same');
   });
 
-  test('needs four years with letter grades', () => {
-    expect(buildView({ 2020: LOW, 2021: { other: 40 }, 2022: LOW, 2023: HIGH }).change).toBeNull();
+  test('is not swayed by a latest year that has only a spring', () => {
+    const entries = [2020, 2021, 2022, 2023].flatMap((year) => [
+      [`Spring ${year}`, LOW],
+      [`Fall ${year}`, HIGH],
+    ]);
+    const course = createCourseByTerm({ ...Object.fromEntries(entries), 'Spring 2024': LOW });
+
+    expect(buildTrendView(course, createSchool(), { unit: 'year' }).change.points).toBe(0);
+  });
+
+  test('is absent when the two ends overlap', () => {
+    expect(buildView({ 2020: LOW, 2021: LOW, 2022: HIGH }).change).toBeNull();
+  });
+
+  test('needs two terms with letter grades at each end', () => {
+    expect(
+      buildView({ 2020: { b: 90 }, 2021: { other: 40 }, 2022: LOW, 2023: HIGH }).change,
+    ).toBeNull();
   });
 
   test('needs 30 graded at each end', () => {

@@ -30,10 +30,10 @@ export function SelectableRow({ id, name, details, summary, selection }) {
       <View style={styles.heading}>
         <View style={styles.text}>
           <NameWithTags name={name} summary={summary} />
-          <Caption>{details.join('\n')}</Caption>
         </View>
         <AppText variant="heading">{aRateText}</AppText>
       </View>
+      <Caption style={styles.details}>{details.join('\n')}</Caption>
       <StackedBar counts={summary.counts} />
     </View>
   );
@@ -66,9 +66,11 @@ const useStyles = createStylesHook(({ spacing }) => ({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingTop: spacing.sm + 2,
+    paddingBottom: spacing.md,
   },
-  content: { flex: 1, gap: spacing.sm },
-  heading: { flexDirection: 'row', gap: spacing.sm },
+  content: { flex: 1 },
+  details: { marginBottom: spacing.sm },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
 }));

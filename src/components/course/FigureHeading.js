@@ -48,7 +48,7 @@ export function FigureHeading({ summary, variant = 'figure', figureColors, child
 }
 
 const useStyles = createStylesHook(({ spacing }) => ({
-  row: { flexDirection: 'row', gap: spacing.xs },
+  row: { flexDirection: 'row', gap: spacing.sm },
   column: { gap: spacing.xs },
   text: { flex: 1 },
   figures: { flexDirection: 'row', gap: spacing.md },

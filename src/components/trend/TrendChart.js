@@ -96,4 +96,4 @@ export function TrendChart({ view, unit, professor }) {
   );
 }
 
-const useStyles = createStylesHook(({ spacing }) => ({ card: { gap: spacing.sm } }));
+const useStyles = createStylesHook(({ spacing }) => ({ card: { gap: spacing.md } }));
