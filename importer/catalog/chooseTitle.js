@@ -7,14 +7,32 @@ import { countStudents } from '../sections.js';
 // A special section of an ordinary course, or a renamed course, is not a topics course.
 const MINIMUM_OTHER_TITLE_SHARE = 0.2;
 const MINIMUM_ROTATING_TITLE_COUNT = 3;
+const FILLER_WORDS = ['and', 'for', 'in', 'of', 'the', 'to'];
 
 // A final single letter labels a cohort, as in "Auditing A" and "Auditing B".
-function normalizeTitle(title) {
-  return title
+function splitTitle(title) {
+  const words = title
     .toLowerCase()
     .replace(/(?<=\S{2}) [a-h]$/, '')
-    .replaceAll('&', 'and')
-    .replace(/[^\p{L}\d]/gu, '');
+    .match(/[\p{L}\d]+/gu);
+  return (words ?? []).filter((word) => !FILLER_WORDS.includes(word));
+}
+
+/** Returns true when shortWord is word with letters left out, as "actg" is of "accounting". */
+function isContractionOf(shortWord, word) {
+  let matchCount = 0;
+  for (const letter of word) if (letter === shortWord[matchCount]) matchCount += 1;
+  return shortWord[0] === word[0] && matchCount === shortWord.length;
+}
+
+function isSameTopic(firstWords, secondWords) {
+  return (
+    firstWords.length === secondWords.length &&
+    firstWords.every(
+      (word, index) =>
+        isContractionOf(word, secondWords[index]) || isContractionOf(secondWords[index], word),
+    )
+  );
 }
 
 /** Returns the term's most-graded title with its number of students. */
@@ -30,9 +48,11 @@ function findLeadingTitle(termSections) {
         second.studentCount - first.studentCount || compareStrings(first.title, second.title),
     );
   const { title } = maxBy(candidates, (candidate) => candidate.gradedCount);
-  const key = normalizeTitle(title);
-  const variants = candidates.filter((candidate) => normalizeTitle(candidate.title) === key);
-  return { title, key, studentCount: sumBy(variants, (variant) => variant.studentCount) };
+  const words = splitTitle(title);
+  const variants = candidates.filter((candidate) =>
+    isSameTopic(splitTitle(candidate.title), words),
+  );
+  return { title, words, studentCount: sumBy(variants, (variant) => variant.studentCount) };
 }
 
 /** Returns `{ title, hasVaryingTopics }` for one course's sections in chronological order. */
@@ -50,7 +70,9 @@ export function chooseTitle(sections) {
   );
   const leadingShare =
     sumBy(leadingTitles, (leading) => leading.studentCount) / sumBy(titledSections, countStudents);
-  const leadingTitleCount = new Set(leadingTitles.map((leading) => leading.key)).size;
+  const leadingTitleCount = leadingTitles.filter(({ words }, index) =>
+    leadingTitles.slice(0, index).every((earlier) => !isSameTopic(earlier.words, words)),
+  ).length;
   const rotatesByTerm =
     leadingTitleCount >= MINIMUM_ROTATING_TITLE_COUNT &&
     leadingTitleCount > leadingTitles.length / 2;

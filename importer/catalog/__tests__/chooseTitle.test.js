@@ -31,6 +31,8 @@ test.each([
   ['the course was renamed', false, [{ Robots: 20 }, { Robotics: 20 }]],
   ['one small section has its own title', false, [{ Robots: 95, 'Robots Abroad': 5 }]],
   ['titles differ by case and punctuation', false, [{ 'Bits & Bytes': 9, 'BITS AND BYTES.': 9 }]],
+  ['one title abbreviates the other', false, [{ 'Intro to Actg': 9, 'Intro Accounting': 9 }]],
+  ['titles only start alike', true, [{ Robots: 9, Rockets: 9 }]],
   ['titles differ by a cohort letter', false, [{ 'Auditing A': 9, 'Auditing B': 9 }]],
 ])('when %s, hasVaryingTopics is %s', (_, expected, terms) => {
   expect(chooseFromTerms(...terms).hasVaryingTopics).toBe(expected);
