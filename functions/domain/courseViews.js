@@ -8,17 +8,23 @@ import { calculateARateChange } from './trendChange.js';
 import { buildTrendSeries, hasRecord, trimPeriods } from './trendSeries.js';
 
 /**
- * Returns the course within `range`: its `summary`, the chronological `terms` that it covers,
- * `excludedCount` (see selectGroupsInRange) and the fields of summarizeProfessors.
+ * Returns the course within `range`: its `summary`, the chronological `terms` that it covers, and
+ * `groups` and `excludedCount` as in selectGroupsInRange.
  */
-export function buildCourseView(course, school, range) {
+export function buildRangeSummary(course, school, range) {
   const { groups, excludedCount } = selectGroupsInRange(course.gradeGroups, range);
   return {
+    groups,
+    excludedCount,
     summary: summarizeGroups(groups, school),
     terms: listTerms(groups),
-    excludedCount,
-    ...summarizeProfessors(groups, course, school),
   };
+}
+
+/** Returns the fields of buildRangeSummary and of summarizeProfessors. */
+export function buildCourseView(course, school, range) {
+  const rangeSummary = buildRangeSummary(course, school, range);
+  return { ...rangeSummary, ...summarizeProfessors(rangeSummary.groups, course, school) };
 }
 
 /** Returns the rows of `professorIds` within `range` as `series`, and their own `excludedCount`. */
@@ -50,7 +56,10 @@ export function buildTermListView(course, school, range) {
   const hasRecordInRange = (period) => hasRecord(period) && isTermInRange(period.label, range);
   return {
     periods: trimPeriods(periods, hasRecordInRange).reverse(),
-    remainder: buildTrendSeries(groups, options).remainder,
+    remainder: summarizeGroups(
+      groups.filter((group) => group.coveredTerms.length > 1),
+      school,
+    ),
   };
 }
 

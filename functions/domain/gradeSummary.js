@@ -23,8 +23,13 @@ export function summarizeCounts(counts) {
  */
 export function summarizeGroups(groups, school) {
   const { gpa, gpaSource } = combineGpas(groups);
+  // Spreading here would double the time to derive a large course's views.
+  const { counts, gradedCount, aRate, isSmallSample } = summarizeCounts(sumCounts(groups));
   return {
-    ...summarizeCounts(sumCounts(groups)),
+    counts,
+    gradedCount,
+    aRate,
+    isSmallSample,
     sectionCount: groups.reduce((total, group) => total + group.sectionCount, 0),
     gpa: getSupportedGpa(gpa, school),
     gpaSource,
@@ -49,6 +54,8 @@ export function hasLetterGrades(counts) {
 /** Returns the distinct term labels that the groups cover, in no particular order. */
 export function collectTerms(groups) {
   const termLabels = new Set();
-  for (const group of groups) group.coveredTerms.forEach((label) => termLabels.add(label));
+  for (const { coveredTerms } of groups) {
+    for (const termLabel of coveredTerms) termLabels.add(termLabel);
+  }
   return termLabels;
 }

@@ -1,4 +1,4 @@
-import { countGraded, sumCounts } from './gradeCounts.js';
+import { countGraded } from './gradeCounts.js';
 import { collectTerms } from './gradeSummary.js';
 import { SEASONS, compareTermLabels, formatTermLabel, getTermOrdinal } from './terms.js';
 
@@ -47,7 +47,14 @@ export function isTermInRange(termLabel, range) {
 
 /** Returns the labels of the terms that the groups cover, in chronological order. */
 export function listTerms(groups) {
-  return [...collectTerms(groups)].sort(compareTermLabels);
+  return [...collectTerms(groups)]
+    .map((termLabel) => ({ termLabel, ordinal: getTermOrdinal(termLabel) }))
+    .sort((first, second) => first.ordinal - second.ordinal)
+    .map(({ termLabel }) => termLabel);
+}
+
+export function isGroupWithin(group, termSet) {
+  return group.coveredTerms.every((termLabel) => termSet.has(termLabel));
 }
 
 /**
@@ -60,12 +67,12 @@ export function selectGroupsInRange(allGroups, range) {
   const termsInRange = new Set(
     [...collectTerms(allGroups)].filter((termLabel) => isTermInRange(termLabel, range)),
   );
-  const isInside = (termLabel) => termsInRange.has(termLabel);
-  const partialGroups = allGroups.filter(
-    ({ coveredTerms }) => coveredTerms.some(isInside) && !coveredTerms.every(isInside),
-  );
-  return {
-    groups: allGroups.filter(({ coveredTerms }) => coveredTerms.every(isInside)),
-    excludedCount: countGraded(sumCounts(partialGroups)),
-  };
+  const groups = [];
+  let excludedCount = 0;
+  for (const group of allGroups) {
+    if (isGroupWithin(group, termsInRange)) groups.push(group);
+    else if (group.coveredTerms.some((label) => termsInRange.has(label)))
+      excludedCount += countGraded(group);
+  }
+  return { groups, excludedCount };
 }

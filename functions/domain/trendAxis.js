@@ -24,11 +24,10 @@ export function buildTrendAxis(groups) {
   const [firstYear, lastYear] = [Math.min(...years), Math.max(...years)];
 
   function hasSlot(label) {
+    if (termLabels.has(label)) return true;
     const ordinal = getTermOrdinal(label);
     const isInHistory = firstOrdinal <= ordinal && ordinal <= lastOrdinal;
-    return (
-      termLabels.has(label) || (isInHistory && regularSeasons.includes(parseTermLabel(label).term))
-    );
+    return isInHistory && regularSeasons.includes(parseTermLabel(label).term);
   }
 
   function listTermSlots(yearSlot) {

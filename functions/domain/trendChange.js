@@ -1,7 +1,7 @@
 import { formatDecimal } from './formatting.js';
 import { sumCounts } from './gradeCounts.js';
 import { hasLetterGrades, summarizeCounts } from './gradeSummary.js';
-import { createCustomRange, listTerms, selectGroupsInRange } from './termRanges.js';
+import { createCustomRange, isGroupWithin, listTerms } from './termRanges.js';
 import { SEASONS, getTermOrdinal } from './terms.js';
 
 // Each window spans every season twice. Calendar years would not: the latest is often only a spring.
@@ -17,7 +17,8 @@ function listTermsNear(terms, endTerm) {
 
 function summarizeWindow(allGroups, terms) {
   const range = createCustomRange(terms[0], terms.at(-1));
-  const { groups } = selectGroupsInRange(allGroups, range);
+  const termSet = new Set(terms);
+  const groups = allGroups.filter((group) => isGroupWithin(group, termSet));
   return { terms, range, ...summarizeCounts(sumCounts(groups)) };
 }
 

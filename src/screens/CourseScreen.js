@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 
 import { CourseDetail } from '../components/course/CourseDetail.js';
 import { MissingCourseScreen } from '../components/course/MissingCourseScreen.js';
@@ -9,9 +9,11 @@ export function CourseScreen({ route }) {
   const { courseId } = route.params;
   const query = useCourse(courseId);
   const course = query.data;
+  // Recording renders Home again, which must not delay this screen's first frame.
+  const paintedCourse = useDeferredValue(course, null);
   useEffect(() => {
-    if (course) recordOpenedCourse(course);
-  }, [course]);
+    if (paintedCourse) recordOpenedCourse(paintedCourse);
+  }, [paintedCourse]);
 
   if (!course) return <MissingCourseScreen courseId={courseId} query={query} />;
   return <CourseDetail key={courseId} course={course} />;

@@ -78,6 +78,10 @@ function SheetPanel({ title, onClose, children }) {
 /** A bottom sheet. Android's back button, a downward drag, the backdrop and Close all call onClose. */
 export function Sheet({ isVisible, ...panelProps }) {
   const isMotionReduced = useReducedMotion();
+  // A screen can hold many sheets, so none mounts its modal before it first opens.
+  const [hasOpened, setHasOpened] = useState(isVisible);
+  if (isVisible && !hasOpened) setHasOpened(true);
+  if (!hasOpened) return null;
   return (
     <Modal
       visible={isVisible}

@@ -3,7 +3,7 @@ import { buildCourseView } from '@gradeline/domain/courseViews';
 import { composeCourseMessage } from '@gradeline/domain/shareMessages';
 import { getCourseTitle, joinDetails } from '@gradeline/domain/summaryText';
 import { ALL_TERMS } from '@gradeline/domain/termRanges';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import { useScrollToField } from '../../hooks/useScrollToField.js';
 import { useSchool } from '../../navigation/SchoolContext.js';
@@ -11,7 +11,6 @@ import { ScreenTitle } from '../common/Headings.js';
 import { Screen, ScreenList } from '../common/Screen.js';
 import { TopBar } from '../common/TopBar.js';
 
-import { EmptyRangeCard } from './EmptyRangeCard.js';
 import { Notes } from './Notes.js';
 import { SaveButton } from './SaveButton.js';
 import { ShareButton } from './ShareButton.js';
@@ -21,8 +20,7 @@ import { TabBar } from './TabBar.js';
 import { useProfessorTab } from './useProfessorTab.js';
 import { useTermTab } from './useTermTab.js';
 
-// The summary card fills most of the first screen, so few rows are needed for the first frame.
-const INITIAL_ROW_COUNT = 3;
+const INITIAL_ROW_COUNT = 4;
 
 export function CourseDetail({ course }) {
   const school = useSchool();
@@ -40,6 +38,8 @@ export function CourseDetail({ course }) {
   const termTab = useTermTab({ course, range, view, isActive: tabName === 'terms' });
   const tab = tabName === 'terms' ? termTab : professorTab;
   const hasRecords = view.terms.length > 0;
+  // The first frame holds only the figures. The list renders while the screen slides in.
+  const isListVisible = useDeferredValue(true, false);
 
   return (
     <Screen>
@@ -55,7 +55,7 @@ export function CourseDetail({ course }) {
       <ScreenList
         ref={listRef}
         ListFooterComponentStyle={tab.footerStyle}
-        data={tab.rows}
+        data={isListVisible ? tab.rows : []}
         keyExtractor={tab.getRowKey}
         renderRow={tab.renderRow}
         initialNumToRender={INITIAL_ROW_COUNT}
@@ -66,9 +66,9 @@ export function CourseDetail({ course }) {
               title={formatCourseCode(course)}
               subtitle={joinDetails([getCourseTitle(course), course.deptName]) || school.shortName}
             />
-            {hasRecords ? (
+            <SummaryCard course={course} range={range} onChangeRange={setRange} />
+            {hasRecords && isListVisible && (
               <>
-                <SummaryCard course={course} view={view} range={range} onChangeRange={setRange} />
                 <TabBar
                   tabs={[
                     { value: 'professors', label: professorTab.label },
@@ -80,21 +80,16 @@ export function CourseDetail({ course }) {
                 />
                 {tab.header}
               </>
-            ) : (
-              <EmptyRangeCard
-                course={course}
-                range={range}
-                excludedCount={view.excludedCount}
-                onChangeRange={setRange}
-              />
             )}
           </>
         }
         footer={
-          <>
-            <Notes notes={[tab.remainderNote]} />
-            <SourceFooter />
-          </>
+          isListVisible && (
+            <>
+              <Notes notes={[tab.remainderNote]} />
+              <SourceFooter />
+            </>
+          )
         }
       />
       {tab.bottomBar}

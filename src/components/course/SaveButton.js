@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import {
   MAXIMUM_SAVED_COURSE_COUNT,
   saveCourse,
@@ -23,7 +25,7 @@ async function unsaveWithFeedback(course) {
   );
 }
 
-export function SaveButton({ course }) {
+export const SaveButton = memo(function SaveButton({ course }) {
   const isSaved = useCourseListStore((state) =>
     state.savedCourses.some(({ id }) => id === course.id),
   );
@@ -34,4 +36,4 @@ export function SaveButton({ course }) {
       onPress={() => (isSaved ? unsaveWithFeedback(course) : saveWithFeedback(course))}
     />
   );
-}
+});

@@ -1,4 +1,5 @@
 import { DISCLAIMER_SENTENCES, describeSource } from '@gradeline/domain/summaryText';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useSchool } from '../../navigation/SchoolContext.js';
@@ -6,7 +7,7 @@ import { createStylesHook } from '../../theme/useTheme.js';
 import { AppText, Caption } from '../common/AppText.js';
 
 /** The disclaimer and the data source, which end every screen that shows figures. */
-export function SourceFooter() {
+export const SourceFooter = memo(function SourceFooter() {
   const school = useSchool();
   return (
     <View style={useStyles().footer}>
@@ -16,7 +17,7 @@ export function SourceFooter() {
       </AppText>
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(({ spacing }) => ({
   footer: { gap: spacing.sm, paddingTop: spacing.xs },

@@ -1,3 +1,4 @@
+import { buildRangeSummary } from '@gradeline/domain/courseViews';
 import { UNSUPPORTED_FIGURE_EXPLANATIONS } from '@gradeline/domain/figureExplanations';
 import {
   describeCoverage,
@@ -8,7 +9,7 @@ import {
   joinDetails,
 } from '@gradeline/domain/summaryText';
 import { findUnsupportedReason } from '@gradeline/domain/supportedFigures';
-import { memo } from 'react';
+import { memo, startTransition, useMemo, useOptimistic } from 'react';
 import { View } from 'react-native';
 
 import { useDepartments } from '../../hooks/useDocuments.js';
@@ -19,6 +20,7 @@ import { StackedBar } from '../charts/StackedBar.js';
 import { AppText } from '../common/AppText.js';
 import { Card } from '../common/Card.js';
 
+import { EmptyRangeCard } from './EmptyRangeCard.js';
 import { HeadlineFigures } from './HeadlineFigures.js';
 import { NameWithTags } from './NameWithTags.js';
 import { Notes } from './Notes.js';
@@ -26,12 +28,11 @@ import { RangeButton } from './RangeButton.js';
 
 const BAR_HEIGHT = 22;
 
-/** The figures and distribution of `view`, a result of buildCourseView with at least one term. */
-export const SummaryCard = memo(function SummaryCard({ course, view, range, onChangeRange }) {
+function FiguresCard({ course, rangeSummary, range, onChangeRange }) {
   const styles = useStyles();
   const school = useSchool();
   const department = useDepartments().data?.find(({ dept }) => dept === course.dept);
-  const { summary, terms, excludedCount } = view;
+  const { summary, terms, excludedCount } = rangeSummary;
   const unsupportedReason = findUnsupportedReason('aRate', summary, { course, school });
   const hasLetters = unsupportedReason === null;
   const otherMarks = describeOtherMarks(summary.counts, school.otherMarks);
@@ -75,6 +76,31 @@ export const SummaryCard = memo(function SummaryCard({ course, view, range, onCh
       )}
       <Notes notes={notes} hasDivider />
     </Card>
+  );
+}
+
+/** The course's figures and distribution within `range`, with the control that changes it. */
+export const SummaryCard = memo(function SummaryCard({ course, range, onChangeRange }) {
+  const school = useSchool();
+  // The card shows a new range at once, and the lists below it follow without blocking input.
+  const [visibleRange, setVisibleRange] = useOptimistic(range);
+  const rangeSummary = useMemo(
+    () => buildRangeSummary(course, school, visibleRange),
+    [course, school, visibleRange],
+  );
+
+  function changeRange(selectedRange) {
+    startTransition(() => {
+      setVisibleRange(selectedRange);
+      onChangeRange(selectedRange);
+    });
+  }
+
+  const cardProps = { course, range: visibleRange, onChangeRange: changeRange };
+  return rangeSummary.terms.length === 0 ? (
+    <EmptyRangeCard {...cardProps} excludedCount={rangeSummary.excludedCount} />
+  ) : (
+    <FiguresCard {...cardProps} rangeSummary={rangeSummary} />
   );
 });
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../theme/useTheme.js';
@@ -5,7 +6,7 @@ import { Caption } from '../common/AppText.js';
 import { IconButton } from '../common/IconButton.js';
 
 /** Moves the selection by one period, which a finger cannot do on a dense chart. */
-export function PeriodStepper({ unit, onStep }) {
+export const PeriodStepper = memo(function PeriodStepper({ unit, onStep }) {
   const styles = useStyles();
   return (
     <View style={styles.line}>
@@ -21,7 +22,7 @@ export function PeriodStepper({ unit, onStep }) {
       <IconButton icon="chevronRight" label={`Next ${unit}`} onPress={() => onStep(1)} isPlain />
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(({ spacing }) => ({
   // The buttons' touch targets supply the space around this row.

@@ -1,5 +1,5 @@
 import { describeEnrollment, joinDetails, SMALL_SAMPLE_TEXT } from '@gradeline/domain/summaryText';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { useProfessorList } from '../../hooks/useProfessorList.js';
 import { Chip } from '../common/Chip.js';
@@ -42,7 +42,7 @@ function ProfessorOptions({ professors, selectedId, onSelect }) {
 }
 
 /** Chooses the `professor` to show against the whole course. `onSelect` gets an id or null. */
-export function ProfessorChip({ professors, professor, onSelect }) {
+export const ProfessorChip = memo(function ProfessorChip({ professors, professor, onSelect }) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const label = professor?.name ?? ALL_PROFESSORS_OPTION.label;
 
@@ -72,4 +72,4 @@ export function ProfessorChip({ professors, professor, onSelect }) {
       </Sheet>
     </>
   );
-}
+});

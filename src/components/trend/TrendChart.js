@@ -7,7 +7,7 @@ import {
   describePeriod,
   describeTrend,
 } from '@gradeline/domain/trendText';
-import { useCallback, useMemo } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 
 import { useChartWidth } from '../../hooks/useChartWidth.js';
 import { useSelectedPeriod } from '../../hooks/useSelectedPeriod.js';
@@ -53,7 +53,7 @@ function useChartModel({ periods, coursePeriods }, unit) {
 }
 
 /** The line chart of a buildTrendView result in which at least one period has figures. */
-export function TrendChart({ view, unit, professor }) {
+export const TrendChart = memo(function TrendChart({ view, unit, professor }) {
   const styles = useStyles();
   const { layout, lineColors, spokenSummary, notes } = useChartModel(view, unit);
   const { selectedIndex, selectIndex, moveSelection } = useSelectedPeriod(view.periods);
@@ -94,6 +94,6 @@ export function TrendChart({ view, unit, professor }) {
       <Notes notes={[...notes, describeMissingTerms(period)]} hasDivider />
     </Card>
   );
-}
+});
 
 const useStyles = createStylesHook(({ spacing }) => ({ card: { gap: spacing.md } }));

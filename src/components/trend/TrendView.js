@@ -5,9 +5,10 @@ import { describeCourse, describeRemainder } from '@gradeline/domain/summaryText
 import { TOO_FEW_STUDENTS_TEXT } from '@gradeline/domain/supportedFigures';
 import { hasFigures } from '@gradeline/domain/trendSeries';
 import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 
 import { useSchool } from '../../navigation/SchoolContext.js';
-import { Chip, ChipGroup } from '../common/Chip.js';
+import { createStylesHook } from '../../theme/useTheme.js';
 import { ScreenTitle } from '../common/Headings.js';
 import { Screen, ScreenList } from '../common/Screen.js';
 import { SegmentedControl } from '../common/SegmentedControl.js';
@@ -20,25 +21,16 @@ import { SourceFooter } from '../course/SourceFooter.js';
 import { ChangeCard } from './ChangeCard.js';
 import { GradeLegend } from './GradeLegend.js';
 import { PeriodRow } from './PeriodRow.js';
-import { ProfessorChip } from './ProfessorChip.js';
 import { TrendChart } from './TrendChart.js';
+import { TrendFilters } from './TrendFilters.js';
 
 const MODE_OPTIONS = [
   { value: 'line', label: 'Trend line' },
   { value: 'bars', label: 'Distribution' },
 ];
-const UNITS = ['term', 'year'];
-const INITIAL_ROW_COUNT = 9;
+const INITIAL_ROW_COUNT = 6;
 
-function TrendContent({ mode, view, unit, professor }) {
-  if (mode === 'bars') {
-    return (
-      <>
-        <GradeLegend />
-        <Notes notes={[professor && 'The thin bar under each is the whole course.']} />
-      </>
-    );
-  }
+function LineContent({ view, unit, professor }) {
   if (!view.periods.some(hasFigures)) {
     return (
       <StateCard
@@ -51,6 +43,7 @@ function TrendContent({ mode, view, unit, professor }) {
 }
 
 export function TrendView({ course }) {
+  const styles = useStyles();
   const school = useSchool();
   const [mode, setMode] = useState('line');
   const [unit, setUnit] = useState('term');
@@ -84,25 +77,24 @@ export function TrendView({ course }) {
           <>
             <ScreenTitle title="Over time" subtitle={describeCourse(course)} />
             <SegmentedControl options={MODE_OPTIONS} selectedValue={mode} onSelect={setMode} />
-            <ChipGroup>
-              {UNITS.map((value) => (
-                <Chip
-                  key={value}
-                  label={`By ${value}`}
-                  isSelected={value === unit}
-                  onPress={() => setUnit(value)}
-                />
-              ))}
-              {professors.length > 0 && (
-                <ProfessorChip
-                  professors={professors}
-                  professor={professor}
-                  onSelect={setProfessorId}
-                />
-              )}
-            </ChipGroup>
-            <TrendContent mode={mode} view={view} unit={unit} professor={professor} />
-            {mode === 'line' && changeCard}
+            <TrendFilters
+              unit={unit}
+              professors={professors}
+              professor={professor}
+              onSelectUnit={setUnit}
+              onSelectProfessor={setProfessorId}
+            />
+            {/* The chart stays mounted, so that it keeps its selection and reappears at once. */}
+            <View style={mode === 'line' ? styles.lineContent : styles.hidden}>
+              <LineContent view={view} unit={unit} professor={professor} />
+              {changeCard}
+            </View>
+            {mode === 'bars' && (
+              <>
+                <GradeLegend />
+                <Notes notes={[professor && 'The thin bar under each is the whole course.']} />
+              </>
+            )}
           </>
         }
         footer={
@@ -116,3 +108,8 @@ export function TrendView({ course }) {
     </Screen>
   );
 }
+
+const useStyles = createStylesHook(({ spacing }) => ({
+  lineContent: { gap: spacing.md },
+  hidden: { display: 'none' },
+}));
