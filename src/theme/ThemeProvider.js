@@ -1,6 +1,7 @@
-import { useMemo } from 'react';
+import * as SystemUI from 'expo-system-ui';
+import { useEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider, configureFonts } from 'react-native-paper';
+import { DefaultTheme, PaperProvider, configureFonts } from 'react-native-paper';
 
 import { Icon } from '../components/common/Icon.js';
 
@@ -11,15 +12,16 @@ const PAPER_SETTINGS = {
   icon: ({ name, color, size }) => <Icon name={name} color={color} size={size} />,
 };
 
+// Importing MD3DarkTheme would bundle all of Paper, so both themes override DefaultTheme.
 function createPaperTheme({ isDark, colors, fontFamilies }) {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     fonts: configureFonts({
       config: { fontFamily: fontFamilies.sans, fontWeight: 'normal', letterSpacing: 0 },
     }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.accent,
       onPrimary: colors.onAccent,
       background: colors.background,
@@ -38,6 +40,10 @@ function createPaperTheme({ isDark, colors, fontFamilies }) {
 export function ThemeProvider({ children }) {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+  // The native root view shows behind the keyboard and during transitions.
+  useEffect(() => {
+    SystemUI.setBackgroundColorAsync(theme.colors.background);
+  }, [theme]);
   return (
     <ThemeContext value={theme}>
       <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>

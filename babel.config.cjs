@@ -1,0 +1,5 @@
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Leaves the Paper components that the app does not import out of the bundle.
+  plugins: ['react-native-paper/babel'],
+};
