@@ -18,6 +18,13 @@ function describeSection({ section, sectionId }) {
   return `${formatCourseCode(section)}${sectionName} of ${section.termLabel}`;
 }
 
+/** firstRows holds one course-term by section id. A row with no id can be a copy of any of them. */
+function findCopyInOtherTable(firstRows, sectionId, tableName) {
+  const candidates =
+    sectionId === '' ? [...firstRows.values()] : [firstRows.get(sectionId), firstRows.get('')];
+  return candidates.find((candidate) => candidate && candidate.tableName !== tableName);
+}
+
 /** Collects sections across files. A repeated section counts once, for its first instructor. */
 export class SectionCollector {
   sections = [];
@@ -48,15 +55,16 @@ export class SectionCollector {
     if (!firstRowsByCourse.has(courseKey)) firstRowsByCourse.set(courseKey, new Map());
     const firstRows = firstRowsByCourse.get(courseKey);
     const firstRow = firstRows.get(sectionId);
-    if (!firstRow) {
-      firstRows.set(sectionId, { tableName, rowNumber, symbolCounts, signatures: null });
-      this.sections.push(section);
-    } else if (firstRow.tableName !== tableName) {
+    const otherTableRow = findCopyInOtherTable(firstRows, sectionId, tableName);
+    if (otherTableRow) {
       reportProblem(
         rowNumber,
-        `${describeSection(row)} is also in ${firstRow.tableName} row ${firstRow.rowNumber}. ` +
-          'Keep one copy of each term in the records directory.',
+        `${describeSection(row)} is also in ${otherTableRow.tableName} row ` +
+          `${otherTableRow.rowNumber}. Keep one copy of each term in the records directory.`,
       );
+    } else if (!firstRow) {
+      firstRows.set(sectionId, { tableName, rowNumber, symbolCounts, signatures: null });
+      this.sections.push(section);
     } else if (sectionId === '') {
       this.#addRowWithoutId(row, firstRow);
     } else if (symbolCounts.join() === firstRow.symbolCounts.join()) {

@@ -28,6 +28,11 @@ export function parseEmptyCell(value) {
   throw new CellError(`is not mapped and must be empty, got ${quoteValue(value)}`);
 }
 
+// Punctuation is kept: without it the mask value "." would equal a blank cell.
+function normalizeMaskValue(value) {
+  return value.toLowerCase().replace(/\s/g, '');
+}
+
 function createGradeSymbolParser(profile) {
   const countFields = mapGradeSymbols(profile);
   const ignoredSymbols = profile.ignoredGrades.map(normalizeName);
@@ -44,10 +49,10 @@ function createGradeSymbolParser(profile) {
 
 /** Returns a parser per field. They are memoized because cell values repeat heavily. */
 export function createCellParsers(profile) {
-  const maskValues = profile.maskValues.map(normalizeName);
+  const maskValues = profile.maskValues.map(normalizeMaskValue);
   const hasNumericMask = maskValues.some((value) => PLAIN_COUNT_PATTERN.test(value));
   const allowMask = (parse) => (value) =>
-    maskValues.includes(normalizeName(value)) ? MASKED : parse(value);
+    maskValues.includes(normalizeMaskValue(value)) ? MASKED : parse(value);
   const parsers = {
     dept: (value) => parseDepartment(value, profile),
     number: parseCourseNumber,

@@ -10,6 +10,10 @@ const SEASON_SPELLINGS = {
 };
 const FILLER_WORD_PATTERN = /\b(quarter|semester|session|term)\b/gi;
 const FOUR_DIGIT_YEAR_PATTERN = /(?<!\d)(?:19|20)\d\d(?!\d)/g;
+const ISO_DATE_PATTERN = /(?<!\d)\d{4}-\d\d-\d\d(?!\d)/g;
+const YEAR_RANGE_PATTERN = /(19|20)\d\d[-_/–]\d\d(?!\d)/;
+// As in POSIX strptime, 69 to 99 are in the 1900s and 00 to 68 in the 2000s.
+const CENTURY_PIVOT_YEAR = 69;
 const TERM_PATTERNS = [
   /^(?<season>\D+?)[\s,'’/-]*(?<year>\d{4}|\d\d)$/,
   /^(?<year>\d{4}|\d\d)[\s,/-]*(?<season>\D+)$/,
@@ -25,11 +29,16 @@ function findSeason(spelling, profile) {
   );
 }
 
+function expandTwoDigitYear(yearText) {
+  if (yearText.length !== 2) return yearText;
+  return `${Number(yearText) >= CENTURY_PIVOT_YEAR ? 19 : 20}${yearText}`;
+}
+
 function matchTerm(text, patterns, profile) {
   for (const pattern of patterns) {
     const groups = pattern.exec(text)?.groups;
     const term = groups && findSeason(groups.season, profile);
-    if (term) return { term, year: parseYear(groups.year.padStart(4, '20')) };
+    if (term) return { term, year: parseYear(expandTwoDigitYear(groups.year)) };
   }
   return null;
 }
@@ -72,8 +81,10 @@ export function findFileNameTerm(fileName, profile) {
   if (profileTerm) return formatTermLabel(profileTerm);
   const words = fileName.match(/\p{Lu}?\p{Ll}+|\p{Lu}+(?!\p{Ll})/gu) ?? [];
   const seasons = new Set(words.map((word) => findSeason(word, profile)).filter(Boolean));
-  const years = new Set(fileName.match(FOUR_DIGIT_YEAR_PATTERN));
-  const hasYearRange = /(19|20)\d\d[-_/–]\d\d(?![\d-])/.test(fileName);
+  // An export date can fall in the year after the term.
+  const undatedName = fileName.replace(ISO_DATE_PATTERN, '');
+  const years = new Set(undatedName.match(FOUR_DIGIT_YEAR_PATTERN));
+  const hasYearRange = YEAR_RANGE_PATTERN.test(undatedName);
   if (seasons.size !== 1 || years.size !== 1 || hasYearRange) return null;
   return formatTermLabel({ term: [...seasons][0], year: Number([...years][0]) });
 }

@@ -74,6 +74,14 @@ test('treats a row with every count blank as masked', async () => {
   expect(summary).toMatchObject({ maskedRowCount: 1, sectionCount: 1 });
 });
 
+test('does not read a blank count as the mask value "."', async () => {
+  const { courses } = await importRows([{ a: 5 }, { a: 7, f: '.' }], {
+    school: { maskValues: ['.'] },
+  });
+
+  expect(courses['ART 101'].a).toBe(5);
+});
+
 test('joins department names that differ by case', async () => {
   const { catalog } = await importRows(
     ['ART PRACTICE', 'Art Practice'].map((dept) => ({ dept, a: 5 })),

@@ -94,6 +94,20 @@ test('refuses a second copy of a file', async () => {
   expect(problems).toEqual([expect.stringMatching(/^fall\.csv row 2: .* also in fall \(1\)\.csv/)]);
 });
 
+test.each([
+  ['first', '', '001'],
+  ['second', '001', ''],
+])('refuses two copies of a term when the %s has no section ids', async (_, firstId, secondId) => {
+  const problems = await getProblems(
+    importFiles({
+      'a.csv': createCsv([{ section: firstId, a: 10 }]),
+      'b.csv': createCsv([{ section: secondId, a: 10 }]),
+    }),
+  );
+
+  expect(problems).toEqual([expect.stringMatching(/^b\.csv row 2: .* also in a\.csv row 2/)]);
+});
+
 test('refuses one section id with two different counts', async () => {
   const problems = await getProblems(
     importRows([

@@ -1,4 +1,4 @@
-import { findFileNameTerm } from '../termSpellings.js';
+import { findFileNameTerm, parseTerm } from '../termSpellings.js';
 
 test.each([
   ['Fall 2023.csv', 'Fall 2023'],
@@ -10,6 +10,23 @@ test.each([
   ['Fall 2023 to Spring 2024.csv', null],
   ['Spring 2023-24.csv', null],
   ['wi2023_2024.csv', null],
+  ['2023-24-spring.csv', null],
+  ['Fall grades 2025-01-10.csv', null],
+  ['Fall 2024 exported 2025-01-10.csv', 'Fall 2024'],
 ])('the term of the file name "%s" is %s', (fileName, expected) => {
   expect(findFileNameTerm(fileName, { seasons: {} })).toBe(expected);
+});
+
+test.each([
+  ['FA98', 1998],
+  ['FA00', 2000],
+  ['FA24', 2024],
+])('the year of the term "%s" is %d', (value, expectedYear) => {
+  expect(parseTerm(value, { seasons: {} }).year).toBe(expectedYear);
+});
+
+test('refuses a termPattern that captures a one-digit year', () => {
+  const profile = { seasons: { F: 'Fall' }, termPattern: '^(?<season>F)(?<year>\\d)$' };
+
+  expect(() => parseTerm('F9', profile)).toThrow('must give one calendar year');
 });
