@@ -7,7 +7,7 @@ import { requestDeletion } from './callables/requestDeletion.js';
 import { searchCourses } from './callables/searchCourses.js';
 import { syncEntitlement } from './callables/syncEntitlement.js';
 
-// The app gives up after 10 s. The rest is left for the commit and the network.
+// The app times out after 10 s. The rest is left for the commit and the network.
 const DEFAULT_DEADLINE_MS = 8_000;
 
 /**

@@ -16,11 +16,11 @@ function findMismatches(courses, expectedCourses) {
   const indexByCode = (items) => new Map(items.map((item) => [formatCourseCode(item), item]));
   const actualByCode = indexByCode(courses);
   const expectedByCode = indexByCode(expectedCourses);
-  const describe = (counts) => (counts ? formatCounts(counts) : 'no course');
+  const formatCourseCounts = (counts) => (counts ? formatCounts(counts) : 'no course');
   return [...new Set([...expectedByCode.keys(), ...actualByCode.keys()])].flatMap((code) => {
     const expectedCourse = expectedByCode.get(code);
-    const expectedText = describe(expectedCourse && getPublishableCounts(expectedCourse));
-    const actualText = describe(actualByCode.get(code));
+    const expectedText = formatCourseCounts(expectedCourse && getPublishableCounts(expectedCourse));
+    const actualText = formatCourseCounts(actualByCode.get(code));
     return actualText === expectedText
       ? []
       : `${code}: expected ${expectedText}, got ${actualText}`;

@@ -54,8 +54,3 @@ export function memoizePair(compute) {
   const getCache = memoize((first) => memoize((second) => compute(first, second)));
   return (first, second) => getCache(first)(second);
 }
-
-/** Comparator by code unit, so the order does not depend on the machine's locale. */
-export function compareStrings(first, second) {
-  return Number(first > second) - Number(first < second);
-}

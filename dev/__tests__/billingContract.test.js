@@ -3,13 +3,13 @@ import { jest } from '@jest/globals';
 import { createStandInBilling } from '../../testing/storeModuleStandIn.js';
 import { DECLINED_MESSAGE, createFakeBilling } from '../fakeBilling.js';
 
-function createFake() {
+function createFakeImplementation() {
   const billing = createFakeBilling();
   return { billing, controls: billing.controls };
 }
 
 describe.each([
-  ['the fake store', 'fake', createFake],
+  ['the fake store', 'fake', createFakeImplementation],
   ['the App Store adapter', 'app_store', () => createStandInBilling('ios')],
   ['the Google Play adapter', 'play_store', () => createStandInBilling('android')],
 ])('BillingService contract: %s', (_, store, createImplementation) => {

@@ -26,8 +26,8 @@ function seedSearches(searchCount, { installId } = install) {
   return seedSearchUsage(firestore, installId, Array(searchCount).fill(START_TIME));
 }
 
-async function getUsed(target = install) {
-  return (await target.getQuota()).used;
+async function getUsedCount() {
+  return (await install.getQuota()).used;
 }
 
 describe('counting', () => {
@@ -47,7 +47,7 @@ describe('counting', () => {
       nextResetAt: RESET_TIME,
       entitlement: NO_ENTITLEMENT,
     });
-    expect(await getUsed()).toBe(1);
+    expect(await getUsedCount()).toBe(1);
   });
 
   test('a usage row records the search and expires when it stops counting', async () => {
@@ -79,7 +79,7 @@ describe('counting', () => {
       nextResetAt: RESET_TIME,
       entitlement: NO_ENTITLEMENT,
     });
-    expect(await getUsed()).toBe(3);
+    expect(await getUsedCount()).toBe(3);
   });
 
   test('a search with no results is not refused at the limit', async () => {
@@ -131,14 +131,14 @@ describe('failures', () => {
     const search = install.search({ schoolId: UNKNOWN_SCHOOL_ID });
 
     await expect(search).rejects.toMatchObject({ code: 'not-found' });
-    expect(await getUsed()).toBe(0);
+    expect(await getUsedCount()).toBe(0);
   });
 
   test('a search that throws counts nothing', async () => {
     server.searchSchool.mockRejectedValue(new Error('index is unreadable'));
 
     await expect(install.search()).rejects.toMatchObject({ code: 'internal' });
-    expect(await getUsed()).toBe(0);
+    expect(await getUsedCount()).toBe(0);
   });
 
   test('a search that finds results after its deadline counts nothing', async () => {
@@ -148,7 +148,7 @@ describe('failures', () => {
     });
 
     await expect(install.search()).rejects.toMatchObject({ code: 'deadline-exceeded' });
-    expect(await getUsed()).toBe(0);
+    expect(await getUsedCount()).toBe(0);
   });
 
   test('a search that never finishes fails at its deadline', async () => {
@@ -181,7 +181,7 @@ describe('a repeated requestId', () => {
 
   test('returns its results free, even at the limit', async () => {
     expect(await install.search(request)).toMatchObject({ status: 'ok', ...MATCHES, used: 3 });
-    expect(await getUsed()).toBe(3);
+    expect(await getUsedCount()).toBe(3);
   });
 
   test.each([
@@ -212,48 +212,49 @@ test('the same query counts again without a requestId', async () => {
 });
 
 describe('installs of one purchaser', () => {
-  const receipt = (purchaserId) => createFakeReceipt({ purchaserId, expiresAt: START_TIME - 1 });
+  const createExpiredReceipt = (purchaserId) =>
+    createFakeReceipt({ purchaserId, expiresAt: START_TIME - 1 });
 
   test('usage survives a reinstall', async () => {
     await seedSearches(3);
-    await install.sync(receipt(install.installId));
+    await install.sync(createExpiredReceipt(install.installId));
     const reinstall = server.createInstall();
 
-    expect((await reinstall.sync(receipt(install.installId))).used).toBe(3);
+    expect((await reinstall.sync(createExpiredReceipt(install.installId))).used).toBe(3);
     expect((await reinstall.search()).status).toBe('quota_exhausted');
   });
 
   test('a search on one counts on the other', async () => {
     const otherInstall = server.createInstall();
-    await install.sync(receipt(install.installId));
-    await otherInstall.sync(receipt(install.installId));
+    await install.sync(createExpiredReceipt(install.installId));
+    await otherInstall.sync(createExpiredReceipt(install.installId));
 
     await otherInstall.search();
 
-    expect(await getUsed()).toBe(1);
+    expect(await getUsedCount()).toBe(1);
   });
 
   test('a purchaserId argument links nothing', async () => {
     await seedSearches(3);
-    await install.sync(receipt('buyer'));
+    await install.sync(createExpiredReceipt('buyer'));
 
     const response = await server.createInstall().search({ purchaserId: 'fake:buyer' });
 
     expect(response).toMatchObject({ status: 'ok', used: 1 });
   });
 
-  test('a purchaserId argument does not escape the link', async () => {
+  test('a purchaserId argument does not override the stored link', async () => {
     const reinstall = server.createInstall();
     await seedSearches(3);
-    await install.sync(receipt(install.installId));
-    await reinstall.sync(receipt(install.installId));
+    await install.sync(createExpiredReceipt(install.installId));
+    await reinstall.sync(createExpiredReceipt(install.installId));
 
     expect((await reinstall.getQuota({ purchaserId: 'someone-else' })).used).toBe(3);
   });
 
   test('an install counts its own searches when more than 30 others were linked later', async () => {
     await seedSearches(2);
-    await install.sync(receipt('frequent'));
+    await install.sync(createExpiredReceipt('frequent'));
     const link = { purchaserId: 'fake:frequent', linkedAt: new Date(START_TIME + 1) };
     const batch = firestore.batch();
     for (let index = 0; index < 31; index += 1) {
@@ -261,6 +262,6 @@ describe('installs of one purchaser', () => {
     }
     await batch.commit();
 
-    expect(await getUsed()).toBe(2);
+    expect(await getUsedCount()).toBe(2);
   });
 });

@@ -183,7 +183,7 @@ describe.each(Object.entries(stores))('%s', (_storeId, store) => {
     expect(await getEntitlementAt(EXPIRES_AT)).toEqual(NO_ENTITLEMENT);
   });
 
-  test('an expired receipt of another purchase does not replace a live one', async () => {
+  test('an expired receipt of another purchase does not replace an active one', async () => {
     await subscribe(store);
 
     const { entitlement } = await subscribe(store, { state: 'expired', expiresAt: START_TIME - 1 });

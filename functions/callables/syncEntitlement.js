@@ -8,7 +8,7 @@ import { verifyReceipt } from '../receipts/verifyReceipt.js';
 
 import { getQuota } from './getQuota.js';
 
-async function verifyOrRefuse(context, receipt) {
+async function verifyClientReceipt(context, receipt) {
   try {
     return await verifyReceipt(context, receipt, context.deadlineMs);
   } catch (error) {
@@ -26,7 +26,7 @@ async function verifyOrRefuse(context, receipt) {
 
 export async function syncEntitlement(context, { installId, receipt }) {
   const checkedAt = context.getNow();
-  const purchase = await verifyOrRefuse(context, receipt);
+  const purchase = await verifyClientReceipt(context, receipt);
   const verified = createEntitlement({ installId, receipt, purchase, checkedAt });
 
   await context.firestore.runTransaction(async (transaction) => {

@@ -4,13 +4,13 @@ import { createEntitlement } from './entitlementRules.js';
 import { readEntitlement, writeEntitlement } from './entitlementStore.js';
 
 // The store gets only part of the time left, so that the caller can still finish without it.
-const STORE_SHARE_OF_TIME = 0.5;
+const STORE_TIMEOUT_SHARE = 0.5;
 
-async function verifyAgain(context, entitlement, deadlineAt) {
+async function fetchCurrentEntitlement(context, entitlement, deadlineAt) {
   const { installId, receipt } = entitlement;
   const checkedAt = context.getNow();
   try {
-    const timeoutMs = (deadlineAt - checkedAt) * STORE_SHARE_OF_TIME;
+    const timeoutMs = (deadlineAt - checkedAt) * STORE_TIMEOUT_SHARE;
     const purchase = await verifyReceipt(context, receipt, timeoutMs);
     return createEntitlement({ installId, receipt, purchase, checkedAt });
   } catch (error) {
@@ -23,12 +23,12 @@ async function verifyAgain(context, entitlement, deadlineAt) {
 
 /** Asks the store about a stored entitlement and returns the current one. Call outside a transaction. */
 export async function recheckEntitlement(context, entitlement, deadlineAt) {
-  const rechecked = await verifyAgain(context, entitlement, deadlineAt);
+  const rechecked = await fetchCurrentEntitlement(context, entitlement, deadlineAt);
 
   return context.firestore.runTransaction(async (transaction) => {
     const stored = await readEntitlement(context, transaction, entitlement.installId);
-    const wasUpdatedMeanwhile = stored.lastCheckedAt !== entitlement.lastCheckedAt;
-    if (wasUpdatedMeanwhile) return stored;
+    const wasUpdatedConcurrently = stored.lastCheckedAt !== entitlement.lastCheckedAt;
+    if (wasUpdatedConcurrently) return stored;
 
     writeEntitlement(context, transaction, rechecked);
     return rechecked;

@@ -48,7 +48,7 @@ function checkTransaction({ bundleId, apiUrls }, transaction) {
   }
 }
 
-// The receipt is genuine by now, so even a 404 is the store's fault: a new purchase can be missing.
+// The signature is verified, so even a 404 counts as an outage: a new purchase can be unlisted.
 async function fetchStatuses(options, { environment, originalTransactionId }, { signal, now }) {
   const url = `${options.apiUrls[environment]}/inApps/v1/subscriptions/${originalTransactionId}`;
   const accessToken = await createApiToken(options, now);

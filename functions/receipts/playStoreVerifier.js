@@ -40,8 +40,8 @@ function derivePurchaserId(token) {
   return `play_store:${createHash('sha256').update(token).digest('base64url')}`;
 }
 
-// Play forgets a purchase 60 days after it expired.
-function isForgotten({ status, body }) {
+// Play purges a purchase 60 days after it expired.
+function isPurgedPurchase({ status, body }) {
   return status === 410 || (status === 400 && /expired for too long/.test(body?.error?.message));
 }
 
@@ -58,8 +58,8 @@ function findCurrentItem(lineItems) {
   return item;
 }
 
-/** Returns whether Play took the acknowledgement. A failure must not withhold a paid plan. */
-async function tryAcknowledge(url, request, logger) {
+/** Returns whether Play accepted the acknowledgement. A failure must not withhold a paid plan. */
+async function acknowledgePurchase(url, request, logger) {
   try {
     const { status } = await requestStore(url, { ...request, method: 'POST', json: {} });
     if (status >= 300) throw new StoreUnavailableError(`Google Play returned HTTP ${status}`);
@@ -83,7 +83,7 @@ export function createPlayStoreVerifier({ packageName, apiUrl, getAccessToken })
     const purchaserId = derivePurchaserId(token);
 
     const response = await requestStore(`${purchasesUrl}/subscriptionsv2/${tokenPath}`, request);
-    if (isForgotten(response)) return { ...NO_ACCESS, purchaserId };
+    if (isPurgedPurchase(response)) return { ...NO_ACCESS, purchaserId };
     if (isUnknownToken(response)) {
       throw new InvalidReceiptError(`token is not a purchase of ${packageName}`);
     }
@@ -96,7 +96,7 @@ export function createPlayStoreVerifier({ packageName, apiUrl, getAccessToken })
     const acknowledgeUrl = `${purchasesUrl}/subscriptions/${item.productId}/${tokenPath}:acknowledge`;
     const isAcknowledged =
       acknowledgementState !== 'ACKNOWLEDGEMENT_STATE_PENDING' ||
-      (await tryAcknowledge(acknowledgeUrl, request, logger));
+      (await acknowledgePurchase(acknowledgeUrl, request, logger));
 
     return {
       purchaserId,

@@ -35,11 +35,11 @@ function hasReadingNumber(course, readings) {
 
 /** True when most title matches lie in departments, which confirms a guess at their name. */
 function isConfirmedByTitles(departments, matches) {
-  const isInside = ({ course }) => departments.some(({ dept }) => dept === course.dept);
+  const isInDepartments = ({ course }) => departments.some(({ dept }) => dept === course.dept);
   return (
     matches.length > 1 &&
-    isInside(matches[0]) &&
-    matches.filter(isInside).length > matches.length / 2
+    isInDepartments(matches[0]) &&
+    matches.filter(isInDepartments).length > matches.length / 2
   );
 }
 

@@ -92,9 +92,9 @@ export function createDepartmentIndex({ departments: catalogDepartments, courses
     if (!subject) return namedDepartments;
     if (namedDepartments.length === 0) return subjectCache.memo(subject);
     // A subject can have a second code, such as SOCI beside SOC, that the catalog does not name.
-    const isUnnamedTwin = (department) =>
+    const isUnnamedSubjectCode = (department) =>
       department.subject === subject && department.nameKey === '';
-    return [...namedDepartments, ...departments.filter(isUnnamedTwin)];
+    return [...namedDepartments, ...departments.filter(isUnnamedSubjectCode)];
   }
 
   function createWordFinder(findByWords) {

@@ -9,7 +9,7 @@ import {
 } from './wordSimilarity.js';
 
 const NAME_ROOT_LENGTH = 4;
-const MINIMUM_FREE_CODE_LENGTH = 4;
+const MINIMUM_DISTINCTIVE_CODE_LENGTH = 4;
 const MINIMUM_GUESSED_CODE_LENGTH = 3;
 const SLANG_WORDS = new Set(SLANG_GROUPS.flat());
 
@@ -46,7 +46,7 @@ function hasNameWords(department, queryWords) {
 
 function isCodeOfName({ codeKey }, nameWords) {
   if (codeKey.length < 2 || !abbreviatesWords(codeKey, nameWords)) return false;
-  if (codeKey.length >= MINIMUM_FREE_CODE_LENGTH || nameWords.length > 1) return true;
+  if (codeKey.length >= MINIMUM_DISTINCTIVE_CODE_LENGTH || nameWords.length > 1) return true;
   // A short code that skips consonants fits too many names: CMN would be "criminology".
   const [word] = nameWords;
   const consonants = word[0] + removeVowels(word.slice(1)).replace(/(.)\1/g, '$1');
@@ -109,7 +109,7 @@ export function findByAbbreviatedName(departments, words) {
 
 /** OCEA may be "oceanography" even where its name is "Ocean Sciences". */
 function beginsWithCode(key, { codeKey, subject }) {
-  return !subject && codeKey.length >= MINIMUM_FREE_CODE_LENGTH && key.startsWith(codeKey);
+  return !subject && codeKey.length >= MINIMUM_DISTINCTIVE_CODE_LENGTH && key.startsWith(codeKey);
 }
 
 export function guessDepartments(departments, words) {

@@ -1,5 +1,5 @@
 import { formatCourseCode } from '@gradeline/domain/courseCodes';
-import { MAXIMUM_QUERY_LENGTH, MINIMUM_QUERY_LENGTH } from '@gradeline/domain/searchQuery';
+import { isSendableQuery } from '@gradeline/domain/searchQuery';
 
 import { listCodeReadings } from './codeSearch.js';
 import { ABBREVIATIONS, FILLER_WORDS, NUMERALS } from './lexicon.js';
@@ -12,7 +12,7 @@ const MAXIMUM_MISSPELLED_WORDS = 2;
 const MAXIMUM_SUSPECT_WORDS = 3;
 const MINIMUM_CORRECTED_LENGTH = 3;
 const MINIMUM_SUSPECT_LENGTH = 4;
-const MINIMUM_LONE_WORD_LENGTH = 6;
+const MINIMUM_SINGLE_WORD_LENGTH = 6;
 
 function correctDepartment(tokens, { departmentIndex }) {
   const isCorrectable = tokens.join('').length >= MINIMUM_CORRECTED_LENGTH;
@@ -84,7 +84,7 @@ function listSpellingCandidates(query, { vocabulary }) {
 
   // A typo can also spell an English word or another title's abbreviation: "word regions".
   const minimumLength =
-    splitTokens(text).length > 1 ? MINIMUM_SUSPECT_LENGTH : MINIMUM_LONE_WORD_LENGTH;
+    splitTokens(text).length > 1 ? MINIMUM_SUSPECT_LENGTH : MINIMUM_SINGLE_WORD_LENGTH;
   return words
     .filter((word) => word.length >= minimumLength && !ABBREVIATIONS.has(word))
     .sort((first, second) => Number(vocabulary.hasWord(first)) - Number(vocabulary.hasWord(second)))
@@ -97,16 +97,12 @@ function listSpellingCandidates(query, { vocabulary }) {
     );
 }
 
-function hasLegalLength(query) {
-  return query.length >= MINIMUM_QUERY_LENGTH && query.length <= MAXIMUM_QUERY_LENGTH;
-}
-
 /** Returns up to three queries near query. findCourses confirms that each one has results. */
 export function listSuggestions(query, { findCourses, ...indexes }) {
   const tokens = splitTokens(query);
   const verifyCandidates = (candidates) =>
     [...new Set(candidates)]
-      .filter(hasLegalLength)
+      .filter(isSendableQuery)
       .slice(0, MAXIMUM_CANDIDATES)
       .map((text) => ({ text, ...findCourses(text) }))
       .filter(({ courses }) => courses.length > 0);
@@ -124,7 +120,7 @@ export function listSuggestions(query, { findCourses, ...indexes }) {
     ),
   );
 
-  // Two suggestions that lead to the same first course would waste the list's room.
+  // Suggestions with the same first result are redundant, so only the first is kept.
   const suggestionsByCourse = new Map();
   for (const { text, courses } of [...spellings, ...codes]) {
     if (!suggestionsByCourse.has(courses[0])) suggestionsByCourse.set(courses[0], text);

@@ -12,7 +12,7 @@ const EXACT_TITLE_BONUS = 1;
 const MINIMUM_SUPPORT = 0.9;
 const SUPPORT_PER_EXTRA_WORD = 0.06;
 const COVERAGE_SUPPORT = 0.14;
-// A match this much less certain than the best one is padding.
+// A match whose confidence is further than this below the highest is dropped.
 const MAXIMUM_CONFIDENCE_GAP = 0.17;
 
 function hasSupport({ confidence, coverage }, wordCount) {
@@ -95,8 +95,8 @@ export function createTitleSearch({ courses, departmentIndex, getPopularity }) {
     const bestConfidence = matches.reduce((best, match) => Math.max(best, match.confidence), 0);
     const matchesByCourse = new Map();
     for (const match of matches) {
-      const isPadding = match.confidence < bestConfidence - MAXIMUM_CONFIDENCE_GAP;
-      if (!isPadding && !matchesByCourse.has(match.course))
+      const isBelowCutoff = match.confidence < bestConfidence - MAXIMUM_CONFIDENCE_GAP;
+      if (!isBelowCutoff && !matchesByCourse.has(match.course))
         matchesByCourse.set(match.course, match);
     }
     return [...matchesByCourse.values()];

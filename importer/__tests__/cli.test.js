@@ -3,6 +3,8 @@ import { mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
+import { createCounts } from '@gradeline/domain/gradeCounts';
+
 import { createCsv, writeRecords } from './support/recordsFixtures.js';
 
 function runScript(scriptName, scriptArguments) {
@@ -48,12 +50,14 @@ describe('import', () => {
 });
 
 describe('check:records', () => {
-  function checkAgainst(expectedCourses, rows = [{ a: 10, other: 2 }]) {
+  function runRecordsCheck(expectedCourses, rows = [{ a: 10, other: 2 }]) {
     const rootDirectory = writeRecords({});
     renameSync(writeRows(rows), path.join(rootDirectory, 'test-school'));
     mkdirSync(path.join(rootDirectory, 'expected'));
     const courses = expectedCourses.map((course) => ({
-      ...{ dept: 'ART', number: '101', a: 0, b: 0, c: 0, d: 0, f: 0, other: 0 },
+      dept: 'ART',
+      number: '101',
+      ...createCounts(),
       ...course,
     }));
     const expectedPath = path.join(rootDirectory, 'expected', 'test-school.json');
@@ -62,11 +66,11 @@ describe('check:records', () => {
   }
 
   test('passes when the totals are equal', () => {
-    expect(checkAgainst([{ a: 10, other: 2 }]).status).toBe(0);
+    expect(runRecordsCheck([{ a: 10, other: 2 }]).status).toBe(0);
   });
 
   test('names a course that differs and one that is missing', () => {
-    const result = checkAgainst([
+    const result = runRecordsCheck([
       { a: 10, other: 3 },
       { number: '202', b: 5 },
     ]);
@@ -76,7 +80,7 @@ describe('check:records', () => {
   });
 
   test('fails when too few students keep their term', () => {
-    const result = checkAgainst([{ a: 6 }], [{ a: 3 }, { year: 2025, a: 3 }]);
+    const result = runRecordsCheck([{ a: 6 }], [{ a: 3 }, { year: 2025, a: 3 }]);
 
     expect(result.stderr).toContain('0.0% of graded students keep their term');
   });

@@ -76,7 +76,7 @@ test('drops the surplus shards of a term that became smaller', async () => {
   expect(courses['ART 101']).toMatchObject({ a: 299, b: 5 });
 });
 
-test('leaves other schools alone', async () => {
+test('does not write to other schools', async () => {
   await loadRows([{ a: 10 }], { school: { id: 'other-school' } });
   const updateTimes = await readUpdateTimes();
 
@@ -176,7 +176,7 @@ describe('ids', () => {
   });
 });
 
-describe('an import that dies after each of its writes', () => {
+describe('an import that is interrupted after each of its writes', () => {
   const oldRows = [{ a: 10 }, { number: '202', b: 10 }];
   const newRows = [
     { a: 12 },

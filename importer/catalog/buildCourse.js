@@ -1,9 +1,9 @@
-import { normalizeCourseCode } from '@gradeline/domain/courseCodes';
+import { compareStrings, normalizeCourseCode } from '@gradeline/domain/courseCodes';
 import { calculateWholeLetterGpa, combineGpas } from '@gradeline/domain/gpa';
 import { countGraded, MINIMUM_GROUP_SIZE, sumCounts } from '@gradeline/domain/gradeCounts';
 import { getTermOrdinal } from '@gradeline/domain/terms';
 
-import { compareStrings, maxBy, memoize } from '../collections.js';
+import { maxBy, memoize } from '../collections.js';
 
 import { chooseTitle } from './chooseTitle.js';
 import { mergeSmallSections } from './mergeSmallSections.js';

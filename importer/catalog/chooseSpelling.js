@@ -1,4 +1,4 @@
-import { compareStrings } from '../collections.js';
+import { compareStrings } from '@gradeline/domain/courseCodes';
 
 /** Chooses among equivalent spellings, whatever their order. Mixed case is preferred. */
 export function chooseSpelling(spellings) {

@@ -1,7 +1,7 @@
-import { normalizeCourseCode } from '@gradeline/domain/courseCodes';
+import { compareStrings, normalizeCourseCode } from '@gradeline/domain/courseCodes';
 import { countGraded } from '@gradeline/domain/gradeCounts';
 
-import { compareStrings, groupBy, maxBy, sumBy } from '../collections.js';
+import { groupBy, maxBy, sumBy } from '../collections.js';
 import { countStudents } from '../sections.js';
 
 // A special section of an ordinary course, or a renamed course, is not a topics course.

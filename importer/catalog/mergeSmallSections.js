@@ -10,7 +10,7 @@ const parseTerm = memoize(parseTermLabel);
 
 const poolByTerm = (sections) => [...groupBy(sections, getTerm).values()];
 const poolByInstructor = (sections) => [...groupBy(sections, getInstructor).values()];
-const poolByBoth = (sections) => poolByTerm(sections).flatMap(poolByInstructor);
+const poolByTermAndInstructor = (sections) => poolByTerm(sections).flatMap(poolByInstructor);
 
 function isLargeEnough(sections) {
   return sumBy(sections, countGraded) >= MINIMUM_GROUP_SIZE;
@@ -31,7 +31,7 @@ function countLostAttributes(sections) {
 function partitionGradedSections(sections) {
   const pools = [];
   let remainder = sections;
-  for (const createPools of [poolByBoth, poolByInstructor, poolByTerm]) {
+  for (const createPools of [poolByTermAndInstructor, poolByInstructor, poolByTerm]) {
     const candidates = createPools(remainder);
     remainder = [];
     for (const pool of candidates) {

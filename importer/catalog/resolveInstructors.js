@@ -1,4 +1,6 @@
-import { compareStrings, groupBy, maxBy } from '../collections.js';
+import { compareStrings } from '@gradeline/domain/courseCodes';
+
+import { groupBy, maxBy } from '../collections.js';
 
 import { chooseSpelling } from './chooseSpelling.js';
 import { hashText } from './ids.js';
@@ -56,14 +58,14 @@ function clusterNames(names) {
  * Returns the stored instructor that a cluster continues: the one first stored under one of its
  * names or, when a corrected file dropped that name, under a longer or shorter form of it.
  */
-function findStoredInstructor({ fullestName, cluster, namesakes, storedNames }) {
+function findStoredInstructor({ fullestName, cluster, sameBaseKeyNames, storedNames }) {
   const isCompatible = (stored, name) =>
     isAbbreviationOf(stored, name) || isAbbreviationOf(name, stored);
   return (
     storedNames.byKey.get(fullestName.key) ??
     cluster.map((name) => storedNames.byKey.get(name.key)).find(Boolean) ??
     (storedNames.droppedByBaseKey.get(fullestName.baseKey) ?? []).find((stored) =>
-      namesakes.every((name) => isCompatible(stored, name) === cluster.includes(name)),
+      sameBaseKeyNames.every((name) => isCompatible(stored, name) === cluster.includes(name)),
     )
   );
 }
@@ -99,9 +101,9 @@ export function resolveInstructors({ dept, spellings, storedInstructors, profile
   const names = parseNames(realSpellings);
   const storedNames = indexStoredNames(storedInstructors, names);
   const instructorsBySpelling = new Map();
-  for (const namesakes of groupBy(names, (name) => name.baseKey).values()) {
-    for (const [fullestName, cluster] of clusterNames(namesakes)) {
-      const stored = findStoredInstructor({ fullestName, cluster, namesakes, storedNames });
+  for (const sameBaseKeyNames of groupBy(names, (name) => name.baseKey).values()) {
+    for (const [fullestName, cluster] of clusterNames(sameBaseKeyNames)) {
+      const stored = findStoredInstructor({ fullestName, cluster, sameBaseKeyNames, storedNames });
       const instructor = {
         id: stored?.id ?? hashText(`${profile.id}\t${dept}\t${fullestName.key}`),
         schoolId: profile.id,

@@ -30,7 +30,8 @@ export class RowParser {
 
   /**
    * Returns null after reporting a problem, else
-   * `{ section, sectionId, symbolCounts, gradeSymbol, isMasked, rowNumber }`.
+   * `{ section, sectionId, symbolCounts, gradeSymbol, isMasked, rowNumber, sourceRowCount, total,
+   * gradedTotal }`.
    * symbolCounts has one count per grade column; gradeSymbol is set in the row-per-grade layout.
    */
   parseRow(cells, rowNumber) {

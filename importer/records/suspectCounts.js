@@ -1,8 +1,8 @@
-import { formatCourseCode } from '@gradeline/domain/courseCodes';
+import { compareStrings, formatCourseCode } from '@gradeline/domain/courseCodes';
 import { countGraded, LETTERS } from '@gradeline/domain/gradeCounts';
 import { compareTermLabels } from '@gradeline/domain/terms';
 
-import { compareStrings, groupBy } from '../collections.js';
+import { groupBy } from '../collections.js';
 import { countStudents, getCourseKey } from '../sections.js';
 
 const COUNT_FIELDS = [...LETTERS, 'other'];

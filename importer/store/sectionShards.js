@@ -1,4 +1,4 @@
-import { compareStrings } from '../collections.js';
+import { compareStrings } from '@gradeline/domain/courseCodes';
 
 // With the importer's limits on text length, this many sections always fit in one document.
 const SECTIONS_PER_SHARD = 300;

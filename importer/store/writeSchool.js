@@ -50,18 +50,18 @@ async function commitBatches(firestore, batches, stage, onProgress) {
 
 /**
  * Applies the planned changes and returns the school document. The order keeps the app working
- * if the process dies: each term is replaced atomically, a course exists before a search index
+ * if the process is killed: each term is replaced atomically, a course exists before a search index
  * names it, and it is deleted only after the school points at an index without it.
  */
 export async function writeSchool({ firestore, stored, catalog, changes, onProgress }) {
   const schoolId = catalog.school.id;
   const searchIndex = buildSearchIndex(catalog);
-  const commit = (stage, batches) => commitBatches(firestore, batches, stage, onProgress);
+  const commitStage = (stage, batches) => commitBatches(firestore, batches, stage, onProgress);
 
   if (stored.isNew) {
     await firestore.doc(`importState/${schoolId}`).create({ courseIdKey: stored.courseIdKey });
   }
-  await commit(
+  await commitStage(
     'Writing sections',
     changes.terms.map((term) => [
       ...listUpserts('sections', term),
@@ -69,11 +69,11 @@ export async function writeSchool({ firestore, stored, catalog, changes, onProgr
     ]),
   );
   // Instructors are never deleted, so one who returns in a later import keeps the same id.
-  await commit(
+  await commitStage(
     'Writing instructors',
     splitIntoBatches(listUpserts('instructors', changes.instructors)),
   );
-  await commit('Writing courses', splitIntoBatches(listUpserts('courses', changes.courses)));
+  await commitStage('Writing courses', splitIntoBatches(listUpserts('courses', changes.courses)));
 
   onProgress({ stage: 'Writing search index', completed: 0, total: 1 });
   const school = {
@@ -85,9 +85,9 @@ export async function writeSchool({ firestore, stored, catalog, changes, onProgr
     { path: `popularSubjects/${schoolId}`, data: popularSubjects, before: stored.popularSubjects },
     { path: `schools/${schoolId}`, data: school, before: stored.school },
   ].filter(({ data, before }) => !isDeepStrictEqual(data, before));
-  await commit('Publishing school', [schoolWrites]);
+  await commitStage('Publishing school', [schoolWrites]);
 
   await deleteStaleSearchIndexes(firestore, schoolId, school.searchIndex.version);
-  await commit('Removing courses', splitIntoBatches(listDeletes('courses', changes.courses)));
+  await commitStage('Removing courses', splitIntoBatches(listDeletes('courses', changes.courses)));
   return school;
 }

@@ -24,7 +24,7 @@ async function createCertificate({ name, issuer, curve, isAuthority, oid, notAft
   return { name, privateKey: keys.privateKey, encoded: certificate.toString('base64') };
 }
 
-/** Generates a chain shaped like Apple's. Pass a root to share it, or overrides to spoil a link. */
+/** Generates a chain shaped like Apple's. Pass a root to share it, or overrides to invalidate a certificate. */
 export async function createChain({ root, intermediateOverrides, leafOverrides } = {}) {
   const authority = { curve: 'P-384', isAuthority: true };
   const chainRoot = root ?? (await createCertificate({ ...authority, name: 'Test Root' }));

@@ -41,7 +41,7 @@ function createResource(subscription) {
   };
 }
 
-function acknowledge(subscription, resourcePath) {
+function acknowledgeSubscription(subscription, resourcePath) {
   if (subscription.isAcknowledgementFailing) return createPlayError(503, 'backendError');
   if (resourcePath !== `subscriptions/${PRODUCT_IDS[subscription.plan]}`) return { status: 404 };
 
@@ -63,7 +63,7 @@ export async function startPlayStoreMock() {
     if (subscription.packageName !== packageName) {
       return createPlayError(400, 'purchaseTokenMismatch');
     }
-    if (method === 'POST' && action) return acknowledge(subscription, resourcePath);
+    if (method === 'POST' && action) return acknowledgeSubscription(subscription, resourcePath);
     if (resourcePath !== 'subscriptionsv2') return { status: 404 };
     return { status: 200, body: createResource(subscription) };
   });

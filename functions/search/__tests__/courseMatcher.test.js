@@ -26,11 +26,11 @@ const search = createTestSearch(ROWS);
 const catalogText = constantFrom(
   ...ROWS.flatMap(([dept, number, title]) => [`${dept} ${number}`, title]),
 );
-const damagedText = tuple(catalogText, nat(12), string({ maxLength: 1 })).map(
+const mutatedText = tuple(catalogText, nat(12), string({ maxLength: 1 })).map(
   ([text, index, character]) => text.slice(0, index) + character + text.slice(index + 1),
 );
 const anyQuery = oneof(
-  damagedText,
+  mutatedText,
   array(constantFrom('a', 'i', '1', 'cs', 'math', 'orgo', 'intro', '&'), { maxLength: 15 }).map(
     (words) => words.join(' '),
   ),

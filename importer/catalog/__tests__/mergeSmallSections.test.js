@@ -111,9 +111,9 @@ describe('on generated courses', () => {
 
   test("an instructor's groups hold none of another instructor's students", () => {
     assertForSections((groups, input) => {
-      const countFor = (items) => countGraded(sumCounts(items.filter(isInstructorX)));
-      const isInstructorX = (item) => item.instructorId === 'x';
-      expect(countFor(groups)).toBeLessThanOrEqual(countFor(input));
+      const countInstructorStudents = (items) =>
+        countGraded(sumCounts(items.filter((item) => item.instructorId === 'x')));
+      expect(countInstructorStudents(groups)).toBeLessThanOrEqual(countInstructorStudents(input));
     });
   });
 

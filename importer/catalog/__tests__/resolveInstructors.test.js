@@ -76,7 +76,7 @@ describe('with stored instructors', () => {
     expect(instructors.get('Vale, Omar T').id).toBe(storedId);
   });
 
-  test('gives the id to neither of two namesakes', () => {
+  test('gives the id to neither of two names that extend the stored one', () => {
     const instructors = resolveSpellings(['Vale, Omar A', 'Vale, Omar B'], { storedInstructors });
 
     expect([...instructors.values()].map(({ id }) => id)).not.toContain(storedId);

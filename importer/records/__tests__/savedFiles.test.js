@@ -16,7 +16,7 @@ const ROWS = [
 const CLEAN_TEXT = createCsv(ROWS);
 const CELLS = Papa.parse(CLEAN_TEXT.trimEnd()).data;
 
-function joinWith(delimiter) {
+function joinCells(delimiter) {
   return `${Papa.unparse(CELLS, { delimiter })}\r\n`;
 }
 
@@ -35,11 +35,11 @@ test('reads the clean file', async () => {
 });
 
 test.each([
-  ['semicolons', joinWith(';')],
-  ['semicolons and decimal commas', joinWith(';').replaceAll('.', ',')],
-  ['tabs', joinWith('\t')],
+  ['semicolons', joinCells(';')],
+  ['semicolons and decimal commas', joinCells(';').replaceAll('.', ',')],
+  ['tabs', joinCells('\t')],
   ['a byte order mark', `\uFEFF${CLEAN_TEXT}`],
-  ['UTF-16LE', Buffer.from(`\uFEFF${joinWith('\t')}`, 'utf16le')],
+  ['UTF-16LE', Buffer.from(`\uFEFF${joinCells('\t')}`, 'utf16le')],
   ['UTF-16BE', Buffer.from(`\uFEFF${CLEAN_TEXT}`, 'utf16le').swap16()],
   ['CR line ends', CLEAN_TEXT.replaceAll('\n', '\r')],
   ['mixed line ends', CLEAN_TEXT.replace('\n', '\r\n')],
