@@ -40,8 +40,9 @@ function createScreenOptions({ motionDurationMs, spacing }, isMotionReduced) {
     transitionSpec: { open: transition, close: transition },
     // The back swipe starts in the gutter only, so that it does not compete with dragging a chart.
     gestureResponseDistance: spacing.xxl,
-    // 'none' would also disable the back swipe, so Reduce Motion gets a fade.
-    ...(isMotionReduced && { animation: 'fade' }),
+    // 'none' would also disable the back swipe, so Reduce Motion gets a fade. The fade
+    // preset's own gesture is vertical.
+    ...(isMotionReduced && { animation: 'fade', gestureDirection: 'horizontal' }),
   };
 }
 
