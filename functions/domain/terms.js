@@ -8,8 +8,8 @@ export function formatTermLabel({ term, year }) {
 
 /** Inverse of formatTermLabel. */
 export function parseTermLabel(termLabel) {
-  const [term, year] = termLabel.split(' ');
-  return { term, year: Number(year) };
+  const spaceIndex = termLabel.indexOf(' ');
+  return { term: termLabel.slice(0, spaceIndex), year: Number(termLabel.slice(spaceIndex + 1)) };
 }
 
 /** Returns an integer that increases by 1 per season and by SEASONS.length per year. */

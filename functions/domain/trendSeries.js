@@ -14,6 +14,7 @@ function createSlotFinder(groups, unit) {
   );
   return function findSlot({ coveredTerms }) {
     const slotLabel = slotLabelsByTerm.get(coveredTerms[0]);
+    if (coveredTerms.length === 1) return slotLabel;
     const isInOneSlot = coveredTerms.every((label) => slotLabelsByTerm.get(label) === slotLabel);
     return isInOneSlot ? slotLabel : null;
   };

@@ -57,7 +57,7 @@ export async function captureCourseTooSmall(page, capture) {
 }
 
 export async function captureCourseWithoutProfessors(page, capture) {
-  await openCourseAtSchool(page, 'MATH 140', 'Harlow Institute of Technology');
+  await openCourseAtSchool(page, 'CSE 1273', 'Harlow Institute of Technology');
   await pressControl(page, 'Professors', 'tab');
   await scrollList(page, 400);
   await capture('course-no-professors');

@@ -10,10 +10,10 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const STEPS_BY_ACTION = { increment: 1, decrement: -1 };
 
 /**
- * Makes a chart respond to a tap or horizontal drag with `onScrub(x)`, which must be stable, and to
- * a screen reader's adjust gestures with `onStep(1 or -1)`.
+ * Makes a chart respond to a tap or horizontal drag with `onScrub(x)`, and to a screen reader's
+ * adjust gestures with `onStep(1 or -1)`. `onDragChange(isDragging)` and onScrub must be stable.
  */
-export function Scrubber({ label, valueText, onScrub, onStep, children }) {
+export function Scrubber({ label, valueText, onScrub, onDragChange, onStep, children }) {
   const gesture = useMemo(() => {
     const reportPosition = ({ x }) => onScrub(x);
     return Gesture.Race(
@@ -22,15 +22,19 @@ export function Scrubber({ label, valueText, onScrub, onStep, children }) {
         .runOnJS(true)
         .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
         .failOffsetY([-VERTICAL_FAILURE_DISTANCE, VERTICAL_FAILURE_DISTANCE])
-        .onStart(reportPosition)
-        .onUpdate(reportPosition),
+        .onStart((event) => {
+          onDragChange(true);
+          reportPosition(event);
+        })
+        .onUpdate(reportPosition)
+        .onFinalize(() => onDragChange(false)),
       Gesture.Tap()
         .withTestId('scrub-tap')
         .runOnJS(true)
         .maxDistance(VERTICAL_FAILURE_DISTANCE)
         .onStart(reportPosition),
     );
-  }, [onScrub]);
+  }, [onScrub, onDragChange]);
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">

@@ -71,6 +71,6 @@ const useStyles = createStylesHook(({ spacing }) => ({
   },
   content: { flex: 1 },
   details: { marginBottom: spacing.sm },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  heading: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   text: { flex: 1 },
 }));

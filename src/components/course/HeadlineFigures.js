@@ -2,13 +2,14 @@ import { describeBaseline } from '@gradeline/domain/figureExplanations';
 import { FIGURE_LABELS, describeFigureValue } from '@gradeline/domain/supportedFigures';
 import { View } from 'react-native';
 
+import { useIsTextLarge } from '../../hooks/useIsTextLarge.js';
 import { createStylesHook, useTheme } from '../../theme/useTheme.js';
 import { AppText, Caption, Emphasis } from '../common/AppText.js';
 import { Icon } from '../common/Icon.js';
 
 import { FigureButton } from './FigureButton.js';
 
-function HeadlineFigure({ figureName, summary, course, department, style }) {
+function HeadlineFigure({ figureName, summary, course, department, variant, style }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const valueText = describeFigureValue(figureName, summary);
@@ -25,7 +26,10 @@ function HeadlineFigure({ figureName, summary, course, department, style }) {
     >
       <View style={styles.value}>
         {isSupported ? (
-          <AppText variant="hero">{valueText}</AppText>
+          // It already exceeds body text at 200%, and any larger it would wrap within the number.
+          <AppText variant={variant} maxFontSizeMultiplier={1}>
+            {valueText}
+          </AppText>
         ) : (
           <AppText variant="figure">
             <Emphasis>{valueText}</Emphasis>
@@ -44,30 +48,34 @@ function HeadlineFigure({ figureName, summary, course, department, style }) {
 /** The course's A rate and GPA. `department` gives the baseline and may be undefined. */
 export function HeadlineFigures({ summary, course, department }) {
   const styles = useStyles();
-  const figureProps = { summary, course };
+  const isTextLarge = useIsTextLarge();
+  // At the hero size, "100.0%" and a GPA do not fit side by side on a small phone.
+  const variant = describeFigureValue('aRate', summary) === '100.0%' ? 'title' : 'hero';
+  const figureProps = { summary, course, variant };
+  const getStyle = (figureName) => {
+    if (isTextLarge) return null;
+    return summary[figureName] === null ? styles.unsupportedFigure : styles[figureName];
+  };
   return (
-    <View style={styles.figures}>
+    <View style={isTextLarge ? styles.stackedFigures : styles.figures}>
       <HeadlineFigure
         {...figureProps}
         figureName="aRate"
         department={department}
-        style={summary.aRate === null ? styles.flexibleFigure : styles.aRate}
+        style={getStyle('aRate')}
       />
-      <View style={styles.divider} />
-      <HeadlineFigure
-        {...figureProps}
-        figureName="gpa"
-        style={summary.gpa === null ? styles.flexibleFigure : styles.gpa}
-      />
+      {!isTextLarge && <View style={styles.divider} />}
+      <HeadlineFigure {...figureProps} figureName="gpa" style={getStyle('gpa')} />
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors, spacing, typography }) => ({
   figures: { flexDirection: 'row', gap: spacing.md },
-  aRate: { flexGrow: 0, flexShrink: 1, minWidth: '53%' },
+  stackedFigures: { gap: spacing.md },
+  aRate: { width: '53%' },
   gpa: { flexGrow: 1, flexShrink: 0 },
-  flexibleFigure: { flex: 1 },
+  unsupportedFigure: { flex: 1 },
   divider: { width: 1, marginVertical: spacing.xs, backgroundColor: colors.border },
   value: { minHeight: typography.hero.lineHeight, justifyContent: 'center' },
   caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

@@ -13,16 +13,16 @@ import { NameWithTags } from '../course/NameWithTags.js';
 const NARROW_WIDTH = 290;
 
 /** The selected period's figures and counts. `coursePeriod` adds the whole course's figures. */
-export function PeriodReadout({ period, coursePeriod, figureColors }) {
+export function PeriodReadout({ period, coursePeriod, figureColors, isDragging }) {
   const styles = useStyles();
   const isNarrow = useChartWidth() < NARROW_WIDTH;
   const variant = isNarrow ? 'figure' : 'heading';
-  // It never shrinks, so that the chart does not move up and down under a dragging finger.
-  const [minHeight, setMinHeight] = useState(0);
+  const [height, setHeight] = useState(0);
   return (
     <View
-      style={[styles.readout, { minHeight }]}
-      onLayout={({ nativeEvent }) => setMinHeight(Math.max(minHeight, nativeEvent.layout.height))}
+      // It does not shrink during a drag, so that the chart does not bounce under the finger.
+      style={[styles.readout, isDragging && { minHeight: height }]}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       <FigureHeading summary={period} variant={variant} figureColors={figureColors}>
         <AppText variant={variant}>{period.label}</AppText>
@@ -34,4 +34,10 @@ export function PeriodReadout({ period, coursePeriod, figureColors }) {
   );
 }
 
-const useStyles = createStylesHook(({ spacing }) => ({ readout: { gap: spacing.xs } }));
+const useStyles = createStylesHook(({ sizes, spacing, typography }) => ({
+  // The minimum is the height of the figures and one line of counts, which a gap lacks.
+  readout: {
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget + spacing.xs + typography.caption.lineHeight,
+  },
+}));

@@ -5,6 +5,7 @@ import { GAP_TEXT, describePeriod, listPeriodNotes } from '@gradeline/domain/tre
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 
+import { useIsTextLarge } from '../../hooks/useIsTextLarge.js';
 import { useSchool } from '../../navigation/SchoolContext.js';
 import { createStylesHook } from '../../theme/useTheme.js';
 import { LetterBreakdown } from '../charts/LetterBreakdown.js';
@@ -33,6 +34,7 @@ function GapRow({ period }) {
 export const PeriodRow = memo(function PeriodRow({ period, coursePeriod }) {
   const styles = useStyles();
   const school = useSchool();
+  const isTextLarge = useIsTextLarge();
   const [isExpanded, setIsExpanded] = useState(false);
   if (!hasFigures(period)) return <GapRow period={period} />;
   return (
@@ -48,7 +50,7 @@ export const PeriodRow = memo(function PeriodRow({ period, coursePeriod }) {
             <Caption>{describeGradedCount(period)}</Caption>
             <CaveatTags summary={period} />
           </View>
-          <View style={styles.bars}>
+          <View style={[styles.bars, isTextLarge && styles.barsBelowName]}>
             <View style={styles.barLine}>
               <View style={styles.bar}>
                 <StackedBar counts={period.counts} height={BAR_HEIGHT} />
@@ -91,8 +93,8 @@ const useStyles = createStylesHook(({ sizes, spacing }) => ({
   },
   name: { minWidth: 92, alignItems: 'flex-start' },
   gapText: { flex: 1 },
-  // With large text the bars no longer fit beside the name and move below it.
   bars: { flexGrow: 1 },
+  barsBelowName: { width: '100%' },
   barLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   bar: { width: 72, flexGrow: 1 },
   rate: { minWidth: 66, textAlign: 'right' },

@@ -7,7 +7,7 @@ import {
   describePeriod,
   describeTrend,
 } from '@gradeline/domain/trendText';
-import { memo, useCallback, useMemo } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 
 import { useChartWidth } from '../../hooks/useChartWidth.js';
 import { useSelectedPeriod } from '../../hooks/useSelectedPeriod.js';
@@ -57,6 +57,7 @@ export const TrendChart = memo(function TrendChart({ view, unit, professor }) {
   const styles = useStyles();
   const { layout, lineColors, spokenSummary, notes } = useChartModel(view, unit);
   const { selectedIndex, selectIndex, moveSelection } = useSelectedPeriod(view.periods);
+  const [isDragging, setIsDragging] = useState(false);
   const scrubTo = useCallback(
     (x) => selectIndex(layout.findNearestIndex(x)),
     [layout, selectIndex],
@@ -75,11 +76,17 @@ export const TrendChart = memo(function TrendChart({ view, unit, professor }) {
           ]}
         />
       )}
-      <PeriodReadout period={period} coursePeriod={coursePeriod} figureColors={figureColors} />
+      <PeriodReadout
+        period={period}
+        coursePeriod={coursePeriod}
+        figureColors={figureColors}
+        isDragging={isDragging}
+      />
       <Scrubber
         label={spokenSummary}
         valueText={describePeriod(period, coursePeriod)}
         onScrub={scrubTo}
+        onDragChange={setIsDragging}
         onStep={moveSelection}
       >
         <LinePlot layout={layout} lineColors={lineColors} />
