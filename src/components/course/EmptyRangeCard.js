@@ -1,5 +1,5 @@
-import { describeExcludedStudents } from '@gradeline/domain/summaryText';
-import { ALL_TERMS, formatTermSpan } from '@gradeline/domain/termRanges';
+import { describeExcludedStudents, describeRange } from '@gradeline/domain/summaryText';
+import { ALL_TERMS } from '@gradeline/domain/termRanges';
 import { GAP_TEXT } from '@gradeline/domain/trendText';
 
 import { Button } from '../common/Button.js';
@@ -10,7 +10,7 @@ export function EmptyRangeCard({ course, range, excludedCount, onChangeRange }) 
   const gapText = excludedCount > 0 ? GAP_TEXT.tooFewStudents : GAP_TEXT.noRecord;
   return (
     <StateCard
-      title={`${gapText} for ${formatTermSpan(range.firstTerm, range.lastTerm)}`}
+      title={`${gapText} ${range.kind === 'custom' ? 'for' : 'in the'} ${describeRange(range)}`}
       message={
         describeExcludedStudents(excludedCount) ??
         `This course was last taught in ${course.lastTerm}.`
