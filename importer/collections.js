@@ -1,15 +1,3 @@
-/** Returns a Map from getKey(item) to the items with that key, in input order. */
-export function groupBy(items, getKey) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
-
 export function sumBy(items, getValue) {
   let total = 0;
   for (const item of items) total += getValue(item);

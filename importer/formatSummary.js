@@ -1,6 +1,5 @@
 import { formatCount, formatPercentage, formatQuantity } from '@gradeline/domain/formatting';
-
-import { groupBy } from './collections.js';
+import { groupBy } from '@gradeline/domain/groupBy';
 
 function formatRow([label, value]) {
   return `  ${label.padEnd(18)}${value}`;

@@ -1,8 +1,12 @@
 import { readdir } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 
-import { startAppServer } from '../support/appServer.js';
-import { installApp, launchBrowser } from '../support/browser.js';
+import { LauncherError } from '../../dev/launcher/launcherError.js';
+import { runScript } from '../../dev/launcher/runScript.js';
+import { runWithEmulators } from '../../dev/launcher/runWithEmulators.js';
+import { waitUnlessAborted } from '../../dev/launcher/subprocesses.js';
+import { installApp } from '../support/browser.js';
+import { withAppInBrowser } from '../support/withAppInBrowser.js';
 
 import { captureState } from './captureState.js';
 
@@ -17,31 +21,30 @@ async function loadScenarios(namePattern) {
   return modules.flatMap(Object.entries).filter(([scenarioName]) => namePattern.test(scenarioName));
 }
 
-async function captureScreenshots({ only, output }) {
-  const stopAppServer = await startAppServer();
-  const browser = await launchBrowser();
+async function captureScreenshots(browser, { only, output }) {
   const defects = [];
-  try {
-    for (const [scenarioName, runScenario] of await loadScenarios(new RegExp(only))) {
-      console.log(scenarioName);
-      const page = await installApp(browser, { deviceScaleFactor: 2 });
-      await runScenario(page, async (stateName) =>
-        defects.push(...(await captureState(page, stateName, output))),
-      );
-      await page.context().close();
-    }
-  } finally {
-    await browser.close();
-    await stopAppServer();
+  for (const [scenarioName, runScenario] of await loadScenarios(new RegExp(only))) {
+    console.log(scenarioName);
+    const page = await installApp(browser, { deviceScaleFactor: 2 });
+    await runScenario(page, async (stateName) =>
+      defects.push(...(await captureState(page, stateName, output))),
+    );
+    await page.context().close();
   }
-  if (defects.length > 0)
-    throw new Error(`Controls fail the accessibility audit:\n${defects.join('\n')}`);
+  if (defects.length > 0) {
+    throw new LauncherError(`Controls fail the accessibility audit:\n${defects.join('\n')}`);
+  }
 }
 
-const { values } = parseArgs({
-  options: {
-    only: { type: 'string', default: '' },
-    output: { type: 'string', default: 'screenshots' },
-  },
+await runScript(async () => {
+  const { values } = parseArgs({
+    options: {
+      only: { type: 'string', default: '' },
+      output: { type: 'string', default: 'screenshots' },
+    },
+  });
+  const runCapture = () => withAppInBrowser((browser) => captureScreenshots(browser, values));
+  // The variable is set when `npm run dev` is already running the emulators.
+  if (process.env.FIRESTORE_EMULATOR_HOST) await runCapture();
+  else await runWithEmulators(({ signal }) => waitUnlessAborted(runCapture(), signal));
 });
-await captureScreenshots(values);

@@ -36,17 +36,6 @@ export function summarizeGroups(groups, school) {
   };
 }
 
-/** Returns a Map from each result of getKey to the groups that have it. */
-export function indexGroups(groups, getKey) {
-  const groupsByKey = new Map();
-  for (const group of groups) {
-    const key = getKey(group);
-    if (groupsByKey.has(key)) groupsByKey.get(key).push(group);
-    else groupsByKey.set(key, [group]);
-  }
-  return groupsByKey;
-}
-
 export function hasLetterGrades(counts) {
   return countGraded(counts) > 0;
 }

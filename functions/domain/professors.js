@@ -1,4 +1,5 @@
-import { collectTerms, hasLetterGrades, indexGroups, summarizeGroups } from './gradeSummary.js';
+import { collectTerms, hasLetterGrades, summarizeGroups } from './gradeSummary.js';
+import { groupBy } from './groupBy.js';
 import { getTermOrdinal } from './terms.js';
 
 const UNLISTED_INSTRUCTOR_NAME = 'Instructor not listed';
@@ -37,7 +38,7 @@ export function summarizeProfessors(groups, { instructors, gradeGroups }, school
   const lastTerms = findLastTerms(gradeGroups);
   const namesById = new Map(instructors.map(({ id, displayName }) => [id, displayName]));
   const remainingGroups = groups.filter((group) => group.hasMixedInstructors);
-  const groupsByInstructor = indexGroups(
+  const groupsByInstructor = groupBy(
     groups.filter((group) => !group.hasMixedInstructors),
     (group) => group.instructorId,
   );

@@ -1,4 +1,5 @@
-import { collectTerms, hasLetterGrades, indexGroups, summarizeGroups } from './gradeSummary.js';
+import { collectTerms, hasLetterGrades, summarizeGroups } from './gradeSummary.js';
+import { groupBy } from './groupBy.js';
 import { formatTermLabel, parseTermLabel } from './terms.js';
 
 // Each function maps a term label to the label of the axis slot that holds it.
@@ -44,7 +45,7 @@ function listMissingTerms(yearGroups, year, regularSeasons) {
  * - `missingTerms`: the regular terms that an incomplete year has no letter grades for.
  */
 export function buildTrendSeries(groups, { axis, unit, course, school }) {
-  const groupsBySlot = indexGroups(groups, createSlotFinder(groups, unit));
+  const groupsBySlot = groupBy(groups, createSlotFinder(groups, unit));
   const pooledGroups = groupsBySlot.get(null) ?? [];
   const pooledSlots = new Set([...collectTerms(pooledGroups)].map(SLOT_LABEL_GETTERS[unit]));
 

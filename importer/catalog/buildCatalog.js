@@ -1,8 +1,8 @@
 import { compareCourseCodes } from '@gradeline/domain/courseCodes';
 import { countGraded, sumCounts } from '@gradeline/domain/gradeCounts';
+import { groupBy } from '@gradeline/domain/groupBy';
 import { compareTermLabels } from '@gradeline/domain/terms';
 
-import { groupBy } from '../collections.js';
 import { countStudents, getCourseKey, getDepartmentKey } from '../sections.js';
 
 import { buildCourse } from './buildCourse.js';

@@ -1,7 +1,8 @@
 import { compareStrings, normalizeCourseCode } from '@gradeline/domain/courseCodes';
 import { countGraded } from '@gradeline/domain/gradeCounts';
+import { groupBy } from '@gradeline/domain/groupBy';
 
-import { groupBy, maxBy, sumBy } from '../collections.js';
+import { maxBy, sumBy } from '../collections.js';
 import { countStudents } from '../sections.js';
 
 // A special section of an ordinary course, or a renamed course, is not a topics course.

@@ -5,8 +5,7 @@ import {
   MINIMUM_GROUP_SIZE,
   sumCounts,
 } from '@gradeline/domain/gradeCounts';
-
-import { groupBy } from '../collections.js';
+import { groupBy } from '@gradeline/domain/groupBy';
 
 /** Formats the six counts of any object that has them, for comparison and for messages. */
 export function formatCounts(counts) {

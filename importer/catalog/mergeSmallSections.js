@@ -1,8 +1,9 @@
 import { combineGpas } from '@gradeline/domain/gpa';
 import { countGraded, MINIMUM_GROUP_SIZE, sumCounts } from '@gradeline/domain/gradeCounts';
+import { groupBy } from '@gradeline/domain/groupBy';
 import { compareTermLabels, parseTermLabel } from '@gradeline/domain/terms';
 
-import { groupBy, maxBy, memoize, sumBy } from '../collections.js';
+import { maxBy, memoize, sumBy } from '../collections.js';
 
 const getTerm = (section) => section.termLabel;
 const getInstructor = (section) => section.instructorId;

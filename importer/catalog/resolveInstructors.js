@@ -1,6 +1,7 @@
 import { compareStrings } from '@gradeline/domain/courseCodes';
+import { groupBy } from '@gradeline/domain/groupBy';
 
-import { groupBy, maxBy } from '../collections.js';
+import { maxBy } from '../collections.js';
 
 import { chooseSpelling } from './chooseSpelling.js';
 import { hashText } from './ids.js';

@@ -1,6 +1,6 @@
 import { sumCounts } from '@gradeline/domain/gradeCounts';
+import { groupBy } from '@gradeline/domain/groupBy';
 
-import { groupBy } from '../collections.js';
 import { getCourseKey } from '../sections.js';
 
 function getSectionKey({ section, sectionId }) {

@@ -1,8 +1,8 @@
 import { compareStrings, formatCourseCode } from '@gradeline/domain/courseCodes';
 import { countGraded, LETTERS } from '@gradeline/domain/gradeCounts';
+import { groupBy } from '@gradeline/domain/groupBy';
 import { compareTermLabels } from '@gradeline/domain/terms';
 
-import { groupBy } from '../collections.js';
 import { countStudents, getCourseKey } from '../sections.js';
 
 const COUNT_FIELDS = [...LETTERS, 'other'];

@@ -2,10 +2,11 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { formatCourseCode } from '@gradeline/domain/courseCodes';
 import { formatCount } from '@gradeline/domain/formatting';
+import { groupBy } from '@gradeline/domain/groupBy';
 
 import { ImportError } from '../ImportError.js';
 import { hashText } from '../catalog/ids.js';
-import { groupBy, sumBy } from '../collections.js';
+import { sumBy } from '../collections.js';
 import { MAXIMUM_BATCH_BYTES, MAXIMUM_DOCUMENT_BYTES } from '../limits.js';
 
 import { calculateStorageSize } from './documentSize.js';

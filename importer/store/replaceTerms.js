@@ -1,7 +1,8 @@
 import { formatCount } from '@gradeline/domain/formatting';
+import { groupBy } from '@gradeline/domain/groupBy';
 
 import { ImportError } from '../ImportError.js';
-import { groupBy, sumBy } from '../collections.js';
+import { sumBy } from '../collections.js';
 import { MAXIMUM_SHRINK_SHARE } from '../limits.js';
 import { countStudents } from '../sections.js';
 

@@ -41,8 +41,7 @@ export function Scrubber({ label, valueText, onScrub, onDragChange, onStep, chil
       <View
         accessible
         collapsable={false}
-        role="slider"
-        // iOS derives the adjustable trait from accessibilityRole.
+        // role="slider" would override this and has no trait on iOS.
         accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={valueText}

@@ -1,7 +1,13 @@
 import { formatCourseCode } from '@gradeline/domain/courseCodes';
 import { formatCount, formatPercentage } from '@gradeline/domain/formatting';
 import { isCourseDormant } from '@gradeline/domain/searchResults';
-import { UNSUPPORTED_FIGURE_TEXT, getSupportedARate } from '@gradeline/domain/supportedFigures';
+import { getCourseTitle } from '@gradeline/domain/summaryText';
+import {
+  NO_LETTER_GRADES_TEXT,
+  TOO_FEW_STUDENTS_TEXT,
+  UNSUPPORTED_FIGURE_TEXT,
+  getSupportedARate,
+} from '@gradeline/domain/supportedFigures';
 import { memo } from 'react';
 import { View } from 'react-native';
 
@@ -14,8 +20,8 @@ import { Tag } from '../common/Tag.js';
 import { Touchable } from '../common/Touchable.js';
 
 function describeGradedCount({ hasTooFewGraded, totalGraded }) {
-  if (hasTooFewGraded) return 'Too few students to show';
-  return totalGraded === 0 ? 'No letter grades' : `${formatCount(totalGraded)}\u00a0graded`;
+  if (hasTooFewGraded) return TOO_FEW_STUDENTS_TEXT;
+  return totalGraded === 0 ? NO_LETTER_GRADES_TEXT : `${formatCount(totalGraded)}\u00a0graded`;
 }
 
 /** A search result or listed course. `onPress` receives the course. */
@@ -25,10 +31,7 @@ export const CourseRow = memo(function CourseRow({ course, onPress }) {
   const school = useSchool();
   const code = formatCourseCode(course);
   const aRate = getSupportedARate(course);
-  const details = [
-    course.hasVaryingTopics ? 'Topics vary' : course.title,
-    describeGradedCount(course),
-  ].filter(Boolean);
+  const details = [getCourseTitle(course), describeGradedCount(course)].filter(Boolean);
   const lastTaughtText = isCourseDormant(course, school) && `Last taught ${course.lastTerm}`;
   const aRateText = aRate === null ? UNSUPPORTED_FIGURE_TEXT : formatPercentage(aRate);
   const label = [code, ...details, `A rate ${aRateText}`, lastTaughtText, course.isSaved && 'saved']

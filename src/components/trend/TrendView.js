@@ -85,7 +85,10 @@ export function TrendView({ course }) {
               onSelectProfessor={setProfessorId}
             />
             {/* The chart stays mounted, so that it keeps its selection and reappears at once. */}
-            <View style={mode === 'line' ? styles.lineContent : styles.hidden}>
+            <View
+              aria-hidden={mode !== 'line'}
+              style={mode === 'line' ? styles.lineContent : styles.collapsed}
+            >
               <LineContent view={view} unit={unit} professor={professor} />
               {changeCard}
             </View>
@@ -111,5 +114,13 @@ export function TrendView({ course }) {
 
 const useStyles = createStylesHook(({ spacing }) => ({
   lineContent: { gap: spacing.md },
-  hidden: { display: 'none' },
+  // On iOS, display: 'none' deletes the native view to which the chart's gestures are attached.
+  collapsed: {
+    position: 'absolute',
+    width: '100%',
+    height: 0,
+    gap: spacing.md,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
 }));

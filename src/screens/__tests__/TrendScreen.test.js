@@ -22,7 +22,7 @@ async function openTrend({ gradeGroups = GRADE_GROUPS, school = createSchool() }
 }
 
 function getChart() {
-  return screen.getByRole('slider');
+  return screen.getByRole('adjustable');
 }
 
 function expectSelection(text) {
