@@ -75,6 +75,8 @@ test('a term range applies to the header, the professors and the comparison', as
   await selectRange(page, 'Last 2 years');
 
   await expectText(page, /graded · Spring 2025 to Fall 2026$/);
+  // The list renders after the header.
+  await page.getByText(allTermsEnrollment).waitFor({ state: 'detached' });
   const recentEnrollment = await readEnrollment();
   expect(recentEnrollment).not.toBe(allTermsEnrollment);
   await toggleRow(page, 'Amara Okafor');

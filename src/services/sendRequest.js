@@ -5,7 +5,7 @@ import { checkIsOffline } from './connectivity.js';
 export const REQUEST_TIMEOUT_MS = 10_000;
 
 /** `code` is the Firebase error code without its "functions/" prefix, or null. */
-export class BackendError extends Error {
+class BackendError extends Error {
   constructor({ operationName, isOffline, cause }) {
     super(`${operationName} failed: ${cause?.message ?? 'the device is offline'}`, { cause });
     this.name = 'BackendError';

@@ -11,18 +11,15 @@ const ICON_PATHS = {
   bookmark: BOOKMARK_PATH,
   bookmarkFilled: BOOKMARK_PATH,
   check: 'M6 12.5l4 4 8-9',
-  chevronDown: 'M7 10l5 5 5-5',
   chevronLeft: 'M14.5 6.5L9 12l5.5 5.5',
   chevronRight: 'M9.5 6.5L15 12l-5.5 5.5',
   clock: `${CIRCLE_PATH}M12 7.5V12l3 2`,
   close: 'M7 7l10 10M17 7L7 17',
   external: 'M14 5h5v5M19 5l-8 8M17 14v5H5V7h5',
   info: `${CIRCLE_PATH}M12 11v5M12 8v.1`,
-  list: 'M9 7h11M9 12h11M9 17h11M4.5 7v.1M4.5 12v.1M4.5 17v.1',
   search: 'M17.5 11a6.5 6.5 0 1 1-13 0 6.5 6.5 0 0 1 13 0zM15.8 15.8L20 20',
   settings: 'M4 8h16M4 16h16M15 5v6M9 13v6',
   share: 'M12 15V4M8 7.5L12 4l4 3.5M5.5 12v8h13v-8',
-  trend: 'M4 17l5-6 4 3 7-8',
 };
 
 /** `color` is a color value and defaults to the text color. */

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useOptimisticSelection } from '../../hooks/useOptimisticSelection.js';
 import { createStylesHook } from '../../theme/useTheme.js';
 
 import { AppText } from './AppText.js';
@@ -8,10 +9,11 @@ import { Touchable } from './Touchable.js';
 /** Switches between views. `options` are `{ value, label }`. */
 export function SegmentedControl({ options, selectedValue, onSelect }) {
   const styles = useStyles();
+  const [visibleValue, selectValue] = useOptimisticSelection(selectedValue, onSelect);
   return (
     <View role="tablist" style={styles.track}>
       {options.map(({ value, label }) => {
-        const isSelected = value === selectedValue;
+        const isSelected = value === visibleValue;
         return (
           <Touchable
             key={value}
@@ -19,7 +21,7 @@ export function SegmentedControl({ options, selectedValue, onSelect }) {
             role="tab"
             aria-label={label}
             aria-selected={isSelected}
-            onPress={() => onSelect(value)}
+            onPress={() => selectValue(value)}
             style={styles.segment}
           >
             <View style={[styles.pill, isSelected && styles.selectedPill]}>

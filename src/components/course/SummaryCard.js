@@ -9,10 +9,11 @@ import {
   joinDetails,
 } from '@gradeline/domain/summaryText';
 import { findUnsupportedReason } from '@gradeline/domain/supportedFigures';
-import { memo, startTransition, useMemo, useOptimistic } from 'react';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { useDepartments } from '../../hooks/useDocuments.js';
+import { useOptimisticSelection } from '../../hooks/useOptimisticSelection.js';
 import { useSchool } from '../../navigation/SchoolContext.js';
 import { createStylesHook } from '../../theme/useTheme.js';
 import { LetterBreakdown } from '../charts/LetterBreakdown.js';
@@ -82,19 +83,11 @@ function FiguresCard({ course, rangeSummary, range, onChangeRange }) {
 /** The course's figures and distribution within `range`, with the control that changes it. */
 export const SummaryCard = memo(function SummaryCard({ course, range, onChangeRange }) {
   const school = useSchool();
-  // The card shows a new range at once, and the lists below it follow without blocking input.
-  const [visibleRange, setVisibleRange] = useOptimistic(range);
+  const [visibleRange, changeRange] = useOptimisticSelection(range, onChangeRange);
   const rangeSummary = useMemo(
     () => buildRangeSummary(course, school, visibleRange),
     [course, school, visibleRange],
   );
-
-  function changeRange(selectedRange) {
-    startTransition(() => {
-      setVisibleRange(selectedRange);
-      onChangeRange(selectedRange);
-    });
-  }
 
   const cardProps = { course, range: visibleRange, onChangeRange: changeRange };
   return rangeSummary.terms.length === 0 ? (

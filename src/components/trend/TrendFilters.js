@@ -1,5 +1,6 @@
 import { memo } from 'react';
 
+import { useOptimisticSelection } from '../../hooks/useOptimisticSelection.js';
 import { Chip, ChipGroup } from '../common/Chip.js';
 
 import { ProfessorChip } from './ProfessorChip.js';
@@ -14,14 +15,15 @@ export const TrendFilters = memo(function TrendFilters({
   onSelectUnit,
   onSelectProfessor,
 }) {
+  const [visibleUnit, selectUnit] = useOptimisticSelection(unit, onSelectUnit);
   return (
     <ChipGroup>
       {UNITS.map((value) => (
         <Chip
           key={value}
           label={`By ${value}`}
-          isSelected={value === unit}
-          onPress={() => onSelectUnit(value)}
+          isSelected={value === visibleUnit}
+          onPress={() => selectUnit(value)}
         />
       ))}
       {professors.length > 0 && (
