@@ -36,7 +36,6 @@ export function SubjectsScreen({ navigation }) {
       <TopBar />
       <ScreenList
         data={departments}
-        keyExtractor={(department) => department.dept}
         renderRow={(department) => (
           <DepartmentRow
             department={department}

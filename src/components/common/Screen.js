@@ -40,7 +40,14 @@ export function ScreenScrollView({ children, isCentered = false, ...scrollViewPr
   );
 }
 
-/** A virtualized list whose rows form one card, between an optional header and footer. */
+function getIndexKey(_, index) {
+  return String(index);
+}
+
+/**
+ * A virtualized list whose rows form one card, between an optional header and footer. Rows are keyed
+ * by index, so that filtering updates them in place. Rows with state need a `keyExtractor`.
+ */
 export function ScreenList({ data, renderRow, header, footer, ...flatListProps }) {
   const styles = useStyles();
   return (
@@ -54,7 +61,8 @@ export function ScreenList({ data, renderRow, header, footer, ...flatListProps }
       )}
       ListHeaderComponent={header && <View style={[styles.stack, styles.header]}>{header}</View>}
       ListFooterComponent={footer && <View style={[styles.stack, styles.footer]}>{footer}</View>}
-      windowSize={7}
+      keyExtractor={getIndexKey}
+      windowSize={4}
       {...flatListProps}
     />
   );

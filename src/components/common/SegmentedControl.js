@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { useOptimisticSelection } from '../../hooks/useOptimisticSelection.js';
 import { createStylesHook } from '../../theme/useTheme.js';
 
 import { AppText } from './AppText.js';
@@ -9,11 +8,10 @@ import { Touchable } from './Touchable.js';
 /** Switches between views. `options` are `{ value, label }`. */
 export function SegmentedControl({ options, selectedValue, onSelect }) {
   const styles = useStyles();
-  const [visibleValue, selectValue] = useOptimisticSelection(selectedValue, onSelect);
   return (
     <View role="tablist" style={styles.track}>
       {options.map(({ value, label }) => {
-        const isSelected = value === visibleValue;
+        const isSelected = value === selectedValue;
         return (
           <Touchable
             key={value}
@@ -21,7 +19,7 @@ export function SegmentedControl({ options, selectedValue, onSelect }) {
             role="tab"
             aria-label={label}
             aria-selected={isSelected}
-            onPress={() => selectValue(value)}
+            onPress={() => onSelect(value)}
             style={styles.segment}
           >
             <View style={[styles.pill, isSelected && styles.selectedPill]}>

@@ -9,11 +9,10 @@ import {
   joinDetails,
 } from '@gradeline/domain/summaryText';
 import { findUnsupportedReason } from '@gradeline/domain/supportedFigures';
-import { memo, useMemo } from 'react';
+import { memo, startTransition, useMemo, useOptimistic } from 'react';
 import { View } from 'react-native';
 
 import { useDepartments } from '../../hooks/useDocuments.js';
-import { useOptimisticSelection } from '../../hooks/useOptimisticSelection.js';
 import { useSchool } from '../../navigation/SchoolContext.js';
 import { createStylesHook } from '../../theme/useTheme.js';
 import { LetterBreakdown } from '../charts/LetterBreakdown.js';
@@ -83,11 +82,19 @@ function FiguresCard({ course, rangeSummary, range, onChangeRange }) {
 /** The course's figures and distribution within `range`, with the control that changes it. */
 export const SummaryCard = memo(function SummaryCard({ course, range, onChangeRange }) {
   const school = useSchool();
-  const [visibleRange, changeRange] = useOptimisticSelection(range, onChangeRange);
+  // The card shows a new range at once, and the lists below it follow without blocking input.
+  const [visibleRange, setVisibleRange] = useOptimistic(range);
   const rangeSummary = useMemo(
     () => buildRangeSummary(course, school, visibleRange),
     [course, school, visibleRange],
   );
+
+  function changeRange(selectedRange) {
+    startTransition(() => {
+      setVisibleRange(selectedRange);
+      onChangeRange(selectedRange);
+    });
+  }
 
   const cardProps = { course, range: visibleRange, onChangeRange: changeRange };
   return rangeSummary.terms.length === 0 ? (

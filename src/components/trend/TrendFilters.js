@@ -1,6 +1,5 @@
 import { memo } from 'react';
 
-import { useOptimisticSelection } from '../../hooks/useOptimisticSelection.js';
 import { Chip, ChipGroup } from '../common/Chip.js';
 
 import { ProfessorChip } from './ProfessorChip.js';
@@ -15,15 +14,14 @@ export const TrendFilters = memo(function TrendFilters({
   onSelectUnit,
   onSelectProfessor,
 }) {
-  const [visibleUnit, selectUnit] = useOptimisticSelection(unit, onSelectUnit);
   return (
     <ChipGroup>
       {UNITS.map((value) => (
         <Chip
           key={value}
           label={`By ${value}`}
-          isSelected={value === visibleUnit}
-          onPress={() => selectUnit(value)}
+          isSelected={value === unit}
+          onPress={() => onSelectUnit(value)}
         />
       ))}
       {professors.length > 0 && (
