@@ -17,13 +17,18 @@ import { waitUnlessAborted } from './subprocesses.js';
  * emulators. Subprocesses inherit FIRESTORE_EMULATOR_HOST. `signal` aborts on Ctrl-C or when the
  * emulators exit, and the task must then settle: pass it to runSubprocess or waitUnlessAborted.
  * `taskListeners` are further `{ name, host, port }` entries that must be free at the start.
+ * `onStart` is called once they and the other prerequisites have been checked.
  */
-export async function runWithEmulators(task, { host = LOOPBACK_HOST, taskListeners = [] } = {}) {
+export async function runWithEmulators(
+  task,
+  { host = LOOPBACK_HOST, taskListeners = [], onStart } = {},
+) {
   await checkPrerequisites([...listEmulatorListeners(host), ...taskListeners]);
   const { METADATA_SERVER_DETECTION } = OFFLINE_ENVIRONMENT;
   Object.assign(process.env, { FIRESTORE_EMULATOR_HOST, METADATA_SERVER_DETECTION });
 
   return runInterruptibly(async (interruptSignal) => {
+    onStart?.();
     console.log('Starting the Firestore and Functions emulators (log: firebase-debug.log)');
     const emulators = await startEmulators({ host, signal: interruptSignal });
     const exitController = new AbortController();

@@ -1,22 +1,16 @@
-import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { ImportError } from '../../importer/ImportError.js';
 import { importSchool } from '../../importer/importSchool.js';
 
-import {
-  ALL_INTERFACES_HOST,
-  EXPO_CLI_PATH,
-  LOOPBACK_HOST,
-  ROOT_DIRECTORY,
-} from './environment.js';
+import { ALL_INTERFACES_HOST, LOOPBACK_HOST } from './environment.js';
+import { EXPO_PORT, PREVIEW_URL, startExpo } from './expoServer.js';
 import { LauncherError } from './launcherError.js';
 import { listRecordSets } from './listRecordSets.js';
 import { runScript } from './runScript.js';
 import { runWithEmulators } from './runWithEmulators.js';
-import { runSubprocess, waitUnlessAborted } from './subprocesses.js';
+import { waitUnlessAborted } from './subprocesses.js';
 
-const EXPO_PORT = 8081;
 const USAGE = 'Usage: npm run dev -- [--records <directory>] [--lan]';
 
 function parseOptions() {
@@ -36,23 +30,14 @@ async function loadRecordSet(recordSet, firestore) {
   }
 }
 
-function runExpo({ isLan, signal }) {
-  console.log(`\nBrowser preview: http://localhost:${EXPO_PORT}`);
+function printInstructions({ isLan }) {
+  console.log(`\nBrowser preview: ${PREVIEW_URL}`);
   console.log(
     isLan
       ? 'Phone: scan the QR code to open Expo Go. Anyone on this network can read and write the emulators.'
       : 'Phone: restart with "npm run dev -- --lan".',
   );
   console.log('Ctrl-C stops everything.\n');
-  return runSubprocess({
-    name: 'Expo',
-    command: process.execPath,
-    args: [EXPO_CLI_PATH, 'start', '--port', String(EXPO_PORT), isLan ? '--lan' : '--localhost'],
-    cwd: path.join(ROOT_DIRECTORY, 'dev'),
-    // Headless mode hides the QR code that a phone scans.
-    environment: isLan ? { EXPO_UNSTABLE_HEADLESS: '0' } : {},
-    signal,
-  });
 }
 
 await runScript(async () => {
@@ -60,14 +45,28 @@ await runScript(async () => {
   const recordSets = records === undefined ? [] : await listRecordSets(records);
   const host = isLan ? ALL_INTERFACES_HOST : LOOPBACK_HOST;
 
-  await runWithEmulators(
-    async ({ firestore, signal }) => {
-      // Expo starts last, so that the app never stores an incomplete school list.
-      for (const recordSet of recordSets) {
-        await waitUnlessAborted(loadRecordSet(recordSet, firestore), signal);
-      }
-      await runExpo({ isLan, signal });
-    },
-    { host, taskListeners: [{ name: 'Expo', host, port: EXPO_PORT }] },
-  );
+  let expo = null;
+
+  // The first bundle takes longer than the emulators, so they overlap. Real records take minutes,
+  // and Expo then starts last, so that the app never lists only some of the schools.
+  function startExpoEarly() {
+    if (recordSets.length === 0) expo = startExpo({ isLan });
+  }
+
+  async function serveApp({ firestore, signal }) {
+    for (const recordSet of recordSets) {
+      await waitUnlessAborted(loadRecordSet(recordSet, firestore), signal);
+    }
+    expo ??= startExpo({ isLan });
+    printInstructions({ isLan });
+    const { description } = await waitUnlessAborted(expo.exit, signal);
+    throw new LauncherError(`Expo ${description}.`);
+  }
+
+  try {
+    const taskListeners = [{ name: 'Expo', host, port: EXPO_PORT }];
+    await runWithEmulators(serveApp, { host, taskListeners, onStart: startExpoEarly });
+  } finally {
+    await expo?.stop();
+  }
 });
