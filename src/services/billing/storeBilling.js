@@ -100,11 +100,11 @@ export function createStoreBilling({ nativeModule, platform, packageName }) {
 
   async function restorePurchase() {
     const response = await profile.syncPurchases(nativeModule);
-    if (getStatus(response) === 'cancelled') return CANCELLED_RESULT;
 
     // The device can hold the purchase even when the store could not be reached.
     const receipt = await getReceipt();
     if (receipt) return createSuccessResult(receipt);
+    if (getStatus(response) === 'cancelled') return CANCELLED_RESULT;
     return getStatus(response) === 'success' ? EMPTY_RESULT : createErrorResult(response.message);
   }
 
