@@ -94,6 +94,9 @@ test('a vertical drag on the chart scrolls and keeps the selection', async () =>
 
   await dragFinger(page, { x: x + 60, y: y + 60 }, { deltaY: -120 });
 
-  expect((await measureTrendChart(page)).y).toBeLessThan(y - 60);
+  // measureTrendChart would scroll the chart back into view while the drag's momentum lasts.
+  const chart = await locateTrendChart(page).elementHandle();
+  await chart.waitForElementState('stable');
+  expect((await chart.boundingBox()).y).toBeLessThan(y - 60);
   await expectSelectedPeriod(page, 'Fall 2026');
 });
