@@ -38,8 +38,8 @@ function AppContent() {
   );
 }
 
-/** `services` is the result of createAppServices. */
-export function App({ services }) {
+/** `services` is the result of createAppServices. `fontScale` defaults to the system's. */
+export function App({ services, fontScale }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const [isStateLoaded, setIsStateLoaded] = useState(false);
   useEffect(() => {
@@ -51,7 +51,7 @@ export function App({ services }) {
     <ServicesContext value={services}>
       <QueryClientProvider client={services.queryClient}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <ThemeProvider>
+          <ThemeProvider fontScale={fontScale}>
             <AppContent />
           </ThemeProvider>
         </SafeAreaProvider>

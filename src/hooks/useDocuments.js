@@ -27,8 +27,8 @@ export function useDepartments() {
   return useQuery(createDepartmentsQuery(useServices(), useCurrentSchoolId()));
 }
 
-export function useCourse(courseId) {
-  return useQuery(createCourseQuery(useServices(), courseId));
+export function useCourse(courseId, { isFetchEnabled = true } = {}) {
+  return useQuery({ ...createCourseQuery(useServices(), courseId), enabled: isFetchEnabled });
 }
 
 export function useCourses(courseIds) {

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import { useReducedMotion } from './useReducedMotion.js';
+import { useReducedMotion } from '../theme/useReducedMotion.js';
 
 /**
  * Keeps a filter field that lies low in a list's header, and its results, above the keyboard. On

@@ -2,12 +2,12 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, useState } from 'react';
 
-import { useReducedMotion } from '../hooks/useReducedMotion.js';
 import { HomeScreen } from '../screens/HomeScreen.js';
 import { SchoolPickerScreen } from '../screens/SchoolPickerScreen.js';
 import { SearchScreen } from '../screens/SearchScreen.js';
 import { SubjectsScreen } from '../screens/SubjectsScreen.js';
 import { usePreferencesStore } from '../stores/preferencesStore.js';
+import { useReducedMotion } from '../theme/useReducedMotion.js';
 import { useTheme } from '../theme/useTheme.js';
 
 import { SchoolGate } from './SchoolGate.js';

@@ -7,14 +7,14 @@ import { recordOpenedCourse } from '../stores/courseListStore.js';
 
 export function CourseScreen({ route }) {
   const { courseId } = route.params;
-  const query = useCourse(courseId);
+  // The screen starts to slide in after its first frame, so that frame does the least work.
+  const isFirstFrame = useDeferredValue(false, true);
+  const query = useCourse(courseId, { isFetchEnabled: !isFirstFrame });
   const course = query.data;
-  // Recording renders Home again, which must not delay this screen's first frame.
-  const paintedCourse = useDeferredValue(course, null);
   useEffect(() => {
-    if (paintedCourse) recordOpenedCourse(paintedCourse);
-  }, [paintedCourse]);
+    if (course && !isFirstFrame) recordOpenedCourse(course);
+  }, [course, isFirstFrame]);
 
   if (!course) return <MissingCourseScreen courseId={courseId} query={query} />;
-  return <CourseDetail key={courseId} course={course} />;
+  return <CourseDetail key={courseId} course={course} isFirstFrame={isFirstFrame} />;
 }

@@ -14,6 +14,7 @@ import { RecentSearchList } from '../components/search/RecentSearchList.js';
 import { getSearchPlaceholder } from '../components/search/getSearchPlaceholder.js';
 import { useListedCourses } from '../hooks/useListedCourses.js';
 import { useRecentSearches } from '../hooks/useRecentSearches.js';
+import { useStoredCoursePreload } from '../hooks/useStoredCoursePreload.js';
 import { useSchool } from '../navigation/SchoolContext.js';
 import { useOpenCourse } from '../navigation/useOpenCourse.js';
 
@@ -33,6 +34,7 @@ export function HomeScreen({ navigation }) {
   const courses = useListedCourses();
   const recentSearches = useRecentSearches();
   const openCourse = useOpenCourse();
+  useStoredCoursePreload(courses);
   const [isExpanded, setIsExpanded] = useState(false);
 
   return (

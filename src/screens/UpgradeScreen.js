@@ -19,6 +19,7 @@ import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { usePlans, useSubscriptionActions } from '../hooks/useSubscription.js';
 import { useGoBack } from '../navigation/useGoBack.js';
 import { useIsPro } from '../stores/accountStore.js';
+import { useFontScale } from '../theme/useFontScale.js';
 import { useTheme } from '../theme/useTheme.js';
 
 // Below this height, in points at the default text size, the full layout hides the plans.
@@ -71,7 +72,8 @@ function PurchaseButton({ plan, subscription }) {
 }
 
 function PlanOffer({ blockedQuery, subscription }) {
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isCompact = height / fontScale < FULL_LAYOUT_HEIGHT;
   const plansQuery = usePlans();
   const [selectedPlanId, setSelectedPlanId] = useState(null);

@@ -1,16 +1,12 @@
 import * as SystemUI from 'expo-system-ui';
 import { useEffect, useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { DefaultTheme, PaperProvider, configureFonts } from 'react-native-paper';
 
-import { Icon } from '../components/common/Icon.js';
-
 import { darkTheme, lightTheme } from './themes.js';
+import { FontScaleContext } from './useFontScale.js';
+import { ReducedMotionProvider } from './useReducedMotion.js';
 import { ThemeContext } from './useTheme.js';
-
-const PAPER_SETTINGS = {
-  icon: ({ name, color, size }) => <Icon name={name} color={color} size={size} />,
-};
 
 // Importing MD3DarkTheme would bundle all of Paper, so both themes override DefaultTheme.
 function createPaperTheme({ isDark, colors, fontFamilies }) {
@@ -36,8 +32,9 @@ function createPaperTheme({ isDark, colors, fontFamilies }) {
   };
 }
 
-/** Follows the system's light or dark setting. */
-export function ThemeProvider({ children }) {
+/** Provides the system's color scheme, Reduce Motion and, unless `fontScale` is given, text size. */
+export function ThemeProvider({ fontScale, children }) {
+  const systemFontScale = useWindowDimensions().fontScale;
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
   // The native root view shows behind the keyboard and during transitions.
@@ -46,9 +43,11 @@ export function ThemeProvider({ children }) {
   }, [theme]);
   return (
     <ThemeContext value={theme}>
-      <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-        {children}
-      </PaperProvider>
+      <FontScaleContext value={fontScale ?? systemFontScale}>
+        <ReducedMotionProvider>
+          <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+        </ReducedMotionProvider>
+      </FontScaleContext>
     </ThemeContext>
   );
 }

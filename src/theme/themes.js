@@ -12,6 +12,7 @@ const sharedTokens = {
   },
   typography: {
     hero: { fontFamily: SERIF, fontSize: 42, lineHeight: 48, letterSpacing: -0.8 },
+    compactHero: { fontFamily: SERIF, fontSize: 34, lineHeight: 40, letterSpacing: -0.6 },
     title: { fontFamily: SERIF, fontSize: 34, lineHeight: 40, letterSpacing: -0.6 },
     subtitle: { fontFamily: SERIF, fontSize: 28, lineHeight: 33, letterSpacing: -0.4 },
     heading: { fontFamily: SERIF, fontSize: 21, lineHeight: 26, letterSpacing: -0.2 },

@@ -29,23 +29,24 @@ function layOutSegments(counts) {
  */
 export function StackedBar({ counts, height = 6, label }) {
   const { colors, radii } = useTheme();
-  const accessibilityProps = label
-    ? { accessible: true, role: 'img', 'aria-label': label }
-    : { 'aria-hidden': true };
+  const bar = (
+    <Svg width="100%" height={height} aria-hidden>
+      {layOutSegments(counts).map(({ letter, x, width }) => (
+        <Rect
+          key={letter}
+          x={`${x}%`}
+          width={`${width}%`}
+          height={height}
+          rx={Math.min(height / 2, radii.mark)}
+          fill={colors.grades[letter]}
+        />
+      ))}
+    </Svg>
+  );
+  if (!label) return bar;
   return (
-    <View {...accessibilityProps}>
-      <Svg width="100%" height={height}>
-        {layOutSegments(counts).map(({ letter, x, width }) => (
-          <Rect
-            key={letter}
-            x={`${x}%`}
-            width={`${width}%`}
-            height={height}
-            rx={Math.min(height / 2, radii.mark)}
-            fill={colors.grades[letter]}
-          />
-        ))}
-      </Svg>
+    <View accessible role="img" aria-label={label}>
+      {bar}
     </View>
   );
 }

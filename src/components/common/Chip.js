@@ -1,8 +1,14 @@
 import { View } from 'react-native';
-import { Chip as PaperChip } from 'react-native-paper';
 
-import { createStylesHook, useTheme } from '../../theme/useTheme.js';
+import { createStylesHook } from '../../theme/useTheme.js';
 
+import { AppText } from './AppText.js';
+import { Touchable } from './Touchable.js';
+
+/**
+ * A pill that selects a filter or opens a screen. It is not Paper's Chip because that truncates its
+ * label and runs an elevation animation on the JavaScript thread during every press.
+ */
 export function Chip({
   label,
   onPress,
@@ -11,21 +17,20 @@ export function Chip({
   isLink = false,
 }) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const unselectedColor = isLink ? 'link' : 'text';
   return (
-    <PaperChip
-      mode="outlined"
-      selected={isSelected}
-      showSelectedCheck={false}
-      accessibilityLabel={accessibilityLabel}
-      maxFontSizeMultiplier={2}
+    <Touchable
+      borderless
+      aria-label={accessibilityLabel}
+      aria-selected={isSelected}
       onPress={onPress}
-      rippleColor={isSelected ? colors.accentPressedOverlay : colors.pressedOverlay}
+      overlayColor={isSelected ? 'accentPressedOverlay' : 'pressedOverlay'}
       style={[styles.chip, isSelected && styles.selectedChip]}
-      textStyle={[styles.label, isLink && styles.linkLabel, isSelected && styles.selectedLabel]}
     >
-      {label}
-    </PaperChip>
+      <AppText variant="captionStrong" color={isSelected ? 'onAccent' : unselectedColor} isCentered>
+        {label}
+      </AppText>
+    </Touchable>
   );
 }
 
@@ -34,24 +39,19 @@ export function ChipGroup({ children }) {
   return <View style={useStyles().group}>{children}</View>;
 }
 
-const useStyles = createStylesHook(({ colors, radii, sizes, spacing, typography }) => ({
+const useStyles = createStylesHook(({ colors, radii, sizes, spacing }) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   chip: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
     maxWidth: '100%',
-    borderRadius: radii.full,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg - 2,
+    paddingVertical: spacing.xs,
+    borderWidth: 1,
+    borderRadius: radii.sheet,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   selectedChip: { backgroundColor: colors.accent, borderColor: colors.accent },
-  label: {
-    ...typography.captionStrong,
-    color: colors.text,
-    flexShrink: 1,
-    minHeight: typography.captionStrong.lineHeight,
-    marginVertical: (sizes.touchTarget - typography.captionStrong.lineHeight) / 2,
-    marginLeft: spacing.lg - 2,
-    marginRight: spacing.lg - 2,
-  },
-  linkLabel: { color: colors.link },
-  selectedLabel: { color: colors.onAccent },
 }));

@@ -2,7 +2,7 @@ import { TextInput, View } from 'react-native';
 
 import { createStylesHook, useTheme } from '../../theme/useTheme.js';
 
-import { AppText } from './AppText.js';
+import { AppText, MAXIMUM_FONT_SCALE } from './AppText.js';
 import { Icon } from './Icon.js';
 import { IconButton } from './IconButton.js';
 import { Touchable } from './Touchable.js';
@@ -32,7 +32,7 @@ export function SearchField({
         autoCorrect={false}
         spellCheck={false}
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
         placeholderTextColor={colors.secondaryText}
         cursorColor={colors.text}
         style={styles.input}

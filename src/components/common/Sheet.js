@@ -11,7 +11,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useReducedMotion } from '../../hooks/useReducedMotion.js';
+import { useReducedMotion } from '../../theme/useReducedMotion.js';
 import { createStylesHook, useTheme } from '../../theme/useTheme.js';
 
 import { AppText } from './AppText.js';

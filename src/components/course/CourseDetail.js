@@ -1,9 +1,10 @@
 import { formatCourseCode } from '@gradeline/domain/courseCodes';
 import { buildCourseView } from '@gradeline/domain/courseViews';
+import { hasProfessors } from '@gradeline/domain/professors';
 import { composeCourseMessage } from '@gradeline/domain/shareMessages';
 import { getCourseTitle, joinDetails } from '@gradeline/domain/summaryText';
 import { ALL_TERMS } from '@gradeline/domain/termRanges';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useScrollToField } from '../../hooks/useScrollToField.js';
 import { useSchool } from '../../navigation/SchoolContext.js';
@@ -22,11 +23,15 @@ import { useTermTab } from './useTermTab.js';
 
 const INITIAL_ROW_COUNT = 4;
 
-export function CourseDetail({ course }) {
+/** While `isFirstFrame`, it shows only the title, figures and bar, and derives no tab's rows. */
+export function CourseDetail({ course, isFirstFrame }) {
   const school = useSchool();
   const [range, setRange] = useState(ALL_TERMS);
-  const view = useMemo(() => buildCourseView(course, school, range), [course, school, range]);
-  const [tabName, setTabName] = useState(view.professors.length > 0 ? 'professors' : 'terms');
+  const view = useMemo(
+    () => buildCourseView(isFirstFrame ? { ...course, gradeGroups: [] } : course, school, range),
+    [isFirstFrame, course, school, range],
+  );
+  const [tabName, setTabName] = useState(() => (hasProfessors(course) ? 'professors' : 'terms'));
   const { listRef, scrollToAnchor, onAnchorLayout } = useScrollToField();
   const professorTab = useProfessorTab({
     course,
@@ -38,8 +43,6 @@ export function CourseDetail({ course }) {
   const termTab = useTermTab({ course, range, view, isActive: tabName === 'terms' });
   const tab = tabName === 'terms' ? termTab : professorTab;
   const hasRecords = view.terms.length > 0;
-  // The first frame holds only the figures. The list renders while the screen slides in.
-  const isListVisible = useDeferredValue(true, false);
 
   return (
     <Screen>
@@ -50,12 +53,12 @@ export function CourseDetail({ course }) {
             composeMessage={() => composeCourseMessage(view, { course, school, range })}
           />
         )}
-        <SaveButton course={course} />
+        {!isFirstFrame && <SaveButton course={course} />}
       </TopBar>
       <ScreenList
         ref={listRef}
         ListFooterComponentStyle={tab.footerStyle}
-        data={isListVisible ? tab.rows : []}
+        data={tab.rows}
         keyExtractor={tab.getRowKey}
         renderRow={tab.renderRow}
         initialNumToRender={INITIAL_ROW_COUNT}
@@ -66,8 +69,13 @@ export function CourseDetail({ course }) {
               title={formatCourseCode(course)}
               subtitle={joinDetails([getCourseTitle(course), course.deptName]) || school.shortName}
             />
-            <SummaryCard course={course} range={range} onChangeRange={setRange} />
-            {hasRecords && isListVisible && (
+            <SummaryCard
+              course={course}
+              range={range}
+              onChangeRange={setRange}
+              isFirstFrame={isFirstFrame}
+            />
+            {hasRecords && (
               <>
                 <TabBar
                   tabs={[
@@ -84,7 +92,7 @@ export function CourseDetail({ course }) {
           </>
         }
         footer={
-          isListVisible && (
+          !isFirstFrame && (
             <>
               <Notes notes={[tab.remainderNote]} />
               <SourceFooter />

@@ -5,7 +5,7 @@ import {
 } from '@gradeline/domain/supportedFigures';
 import { View } from 'react-native';
 
-import { useIsTextLarge } from '../../hooks/useIsTextLarge.js';
+import { useIsTextLarge } from '../../theme/useFontScale.js';
 import { createStylesHook } from '../../theme/useTheme.js';
 import { AppText, Caption } from '../common/AppText.js';
 

@@ -2,7 +2,7 @@ import { describeBaseline } from '@gradeline/domain/figureExplanations';
 import { FIGURE_LABELS, describeFigureValue } from '@gradeline/domain/supportedFigures';
 import { View } from 'react-native';
 
-import { useIsTextLarge } from '../../hooks/useIsTextLarge.js';
+import { useIsTextLarge } from '../../theme/useFontScale.js';
 import { createStylesHook, useTheme } from '../../theme/useTheme.js';
 import { AppText, Caption, Emphasis } from '../common/AppText.js';
 import { Icon } from '../common/Icon.js';
@@ -26,10 +26,7 @@ function HeadlineFigure({ figureName, summary, course, department, variant, styl
     >
       <View style={styles.value}>
         {isSupported ? (
-          // It already exceeds body text at 200%, and any larger it would wrap within the number.
-          <AppText variant={variant} maxFontSizeMultiplier={1}>
-            {valueText}
-          </AppText>
+          <AppText variant={variant}>{valueText}</AppText>
         ) : (
           <AppText variant="figure">
             <Emphasis>{valueText}</Emphasis>
@@ -50,7 +47,7 @@ export function HeadlineFigures({ summary, course, department }) {
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
   // At the hero size, "100.0%" and a GPA do not fit side by side on a small phone.
-  const variant = describeFigureValue('aRate', summary) === '100.0%' ? 'title' : 'hero';
+  const variant = describeFigureValue('aRate', summary) === '100.0%' ? 'compactHero' : 'hero';
   const figureProps = { summary, course, variant };
   const getStyle = (figureName) => {
     if (isTextLarge) return null;

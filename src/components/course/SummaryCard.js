@@ -28,7 +28,7 @@ import { RangeButton } from './RangeButton.js';
 
 const BAR_HEIGHT = 22;
 
-function FiguresCard({ course, rangeSummary, range, onChangeRange }) {
+function FiguresCard({ course, rangeSummary, range, onChangeRange, isFirstFrame }) {
   const styles = useStyles();
   const school = useSchool();
   const department = useDepartments().data?.find(({ dept }) => dept === course.dept);
@@ -56,7 +56,7 @@ function FiguresCard({ course, rangeSummary, range, onChangeRange }) {
               color="secondaryText"
             />
           </View>
-          <RangeButton course={course} range={range} onChange={onChangeRange} />
+          {!isFirstFrame && <RangeButton course={course} range={range} onChange={onChangeRange} />}
         </View>
         <HeadlineFigures summary={summary} course={course} department={department} />
       </View>
@@ -67,20 +67,25 @@ function FiguresCard({ course, rangeSummary, range, onChangeRange }) {
             height={BAR_HEIGHT}
             label={`Grade distribution: ${describeDistribution(summary.counts)}`}
           />
-          <LetterBreakdown counts={summary.counts} />
+          {!isFirstFrame && <LetterBreakdown counts={summary.counts} />}
         </>
       ) : (
         <AppText color="secondaryText">
           {UNSUPPORTED_FIGURE_EXPLANATIONS[unsupportedReason]}
         </AppText>
       )}
-      <Notes notes={notes} hasDivider />
+      {!isFirstFrame && <Notes notes={notes} hasDivider />}
     </Card>
   );
 }
 
 /** The course's figures and distribution within `range`, with the control that changes it. */
-export const SummaryCard = memo(function SummaryCard({ course, range, onChangeRange }) {
+export const SummaryCard = memo(function SummaryCard({
+  course,
+  range,
+  onChangeRange,
+  isFirstFrame,
+}) {
   const school = useSchool();
   // The card shows a new range at once, and the lists below it follow without blocking input.
   const [visibleRange, setVisibleRange] = useOptimistic(range);
@@ -100,12 +105,17 @@ export const SummaryCard = memo(function SummaryCard({ course, range, onChangeRa
   return rangeSummary.terms.length === 0 ? (
     <EmptyRangeCard {...cardProps} excludedCount={rangeSummary.excludedCount} />
   ) : (
-    <FiguresCard {...cardProps} rangeSummary={rangeSummary} />
+    <FiguresCard {...cardProps} rangeSummary={rangeSummary} isFirstFrame={isFirstFrame} />
   );
 });
 
-const useStyles = createStylesHook(({ spacing }) => ({
+const useStyles = createStylesHook(({ sizes, spacing }) => ({
   card: { gap: spacing.md, paddingTop: spacing.xs },
-  scope: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  scope: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   coverage: { flex: 1, paddingVertical: spacing.xs },
 }));

@@ -5,8 +5,8 @@ import { GAP_TEXT, describePeriod, listPeriodNotes } from '@gradeline/domain/tre
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 
-import { useIsTextLarge } from '../../hooks/useIsTextLarge.js';
 import { useSchool } from '../../navigation/SchoolContext.js';
+import { useIsTextLarge } from '../../theme/useFontScale.js';
 import { createStylesHook } from '../../theme/useTheme.js';
 import { LetterBreakdown } from '../charts/LetterBreakdown.js';
 import { StackedBar } from '../charts/StackedBar.js';

@@ -14,6 +14,7 @@ import {
 } from '../../../testing/appDriver.js';
 import { createCourse, createDepartment } from '../../../testing/fixtures.js';
 import { FREE_STATUS, createTestPlatform } from '../../../testing/testPlatform.js';
+import { cacheKeys } from '../../storage/cacheKeys.js';
 import { saveCourse } from '../../stores/courseListStore.js';
 
 const DEPARTMENTS = [
@@ -102,6 +103,25 @@ test('lists an opened course', async () => {
   expect(
     screen.getByRole('button', { name: 'MATH 140, Calculus I, 20 graded, A rate 50.0%' }),
   ).toBeOnTheScreen();
+});
+
+test('reads a listed course from the device before it is pressed', async () => {
+  const platform = await launchAtCourse();
+  AsyncStorage.getItem.mockClear();
+
+  await relaunchApp(platform);
+
+  expect(AsyncStorage.getItem).toHaveBeenCalledWith(cacheKeys.forCourse(createCourse().id));
+});
+
+test('fetches no listed course before it is pressed', async () => {
+  const platform = await launchAtCourse();
+  platform.transport.getDocument.mockClear();
+
+  await relaunchApp(platform);
+
+  const readCollections = platform.transport.getDocument.mock.calls.map(([name]) => name);
+  expect(readCollections.sort()).toEqual(['popularSubjects', 'schools']);
 });
 
 test('lists only the courses of the current school', async () => {
