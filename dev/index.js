@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import * as SecureStore from 'expo-secure-store';
+import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { App } from '../src/App.js';
@@ -40,9 +41,14 @@ function reloadPlans() {
 }
 
 registerRootComponent(function DevRoot() {
+  // A browser has no system text size, so the screenshot command sets one through this.
+  const [fontScale, setFontScale] = useState();
+  useEffect(() => {
+    globalThis.setFontScale = setFontScale;
+  }, []);
   return (
     <>
-      <App services={services} />
+      <App services={services} fontScale={fontScale} />
       {!globalThis.isDevControlHidden && (
         <DevControl
           controls={billing.controls}

@@ -3,13 +3,14 @@ import path from 'node:path';
 import { lightTheme } from '../../src/theme/themes.js';
 import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from '../support/browser.js';
 
-import { enlargeText, listControlDefects } from './pageAudit.js';
+import { withLargeText } from './largeText.js';
+import { listControlDefects } from './pageAudit.js';
 
 const TRANSITION_DELAY_MS = 450;
 const RENDER_DELAY_MS = 120;
 
 /**
- * Writes `<stateName>.<width>.<light|dark>.png` at both phone sizes and `<stateName>.large-text.png`.
+ * Writes `<stateName>.<width>.<light|dark|large-text>.png` at both phone sizes.
  * Resolves to the control defects of the state.
  */
 export async function captureState(page, stateName, outputDirectory) {
@@ -32,10 +33,7 @@ export async function captureState(page, stateName, outputDirectory) {
     }
     const viewportDefects = await page.evaluate(listControlDefects, lightTheme.sizes.touchTarget);
     viewportDefects.forEach((defect) => defects.add(`${stateName}: ${defect}`));
+    await withLargeText(page, () => writeScreenshot(`${viewport.width}.large-text`));
   }
-
-  const restoreText = await page.evaluateHandle(enlargeText);
-  await writeScreenshot('large-text');
-  await restoreText.evaluate((restore) => restore());
   return [...defects];
 }

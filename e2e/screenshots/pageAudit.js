@@ -16,26 +16,3 @@ export function listControlDefects(minimumTargetSize) {
       return [`"${label}" is ${Math.round(width)} x ${Math.round(height)} pt`];
     });
 }
-
-/**
- * Runs in the page. Approximates the system's 200% text size, which a browser does not have, with
- * AppText's limits for display sizes. Returns a function that restores the sizes.
- */
-export function enlargeText() {
-  const getScale = (fontSize) =>
-    fontSize >= 42 ? 1.2 : fontSize >= 28 ? 1.3 : fontSize >= 18 ? 1.6 : 2;
-  const originals = [...document.querySelectorAll('[dir=auto]')].map((element) => {
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    return {
-      element,
-      cssText: element.style.cssText,
-      fontSize: parseFloat(fontSize),
-      lineHeight: parseFloat(lineHeight),
-    };
-  });
-  for (const { element, fontSize, lineHeight } of originals) {
-    element.style.fontSize = `${fontSize * getScale(fontSize)}px`;
-    if (lineHeight) element.style.lineHeight = `${lineHeight * getScale(fontSize)}px`;
-  }
-  return () => originals.forEach(({ element, cssText }) => (element.style.cssText = cssText));
-}

@@ -1,3 +1,4 @@
+import { COURSE_KEY_PREFIX } from '../../../src/storage/cacheKeys.js';
 import {
   REQUEST_PATTERNS,
   chooseSchool,
@@ -6,7 +7,7 @@ import {
   pressControl,
   submitSearch,
 } from '../../support/appActions.js';
-import { setOffline } from '../../support/browser.js';
+import { relaunchOffline, setOffline } from '../../support/browser.js';
 import {
   openCourseAtSchool,
   scrollList,
@@ -99,4 +100,21 @@ export async function captureCourseLoading(page, capture) {
   await page.route(REQUEST_PATTERNS.document, () => {});
   await locateCourseRow(page, 'MATH 140').click();
   await capture('course-loading');
+}
+
+export async function captureRenderError(page, capture) {
+  await openCourseAtSchool(page, 'MATH 140');
+  const findCourseKey = (keyPrefix) =>
+    Object.keys(localStorage).find((key) => key.startsWith(keyPrefix));
+  const courseKey = await page.waitForFunction(findCourseKey, COURSE_KEY_PREFIX);
+  // Grade groups whose instructors are missing pass validation and throw during the render.
+  await courseKey.evaluate((key) => {
+    const entry = JSON.parse(localStorage.getItem(key));
+    entry.value.instructors = [];
+    localStorage.setItem(key, JSON.stringify(entry));
+  });
+  await relaunchOffline(page);
+  await locateCourseRow(page, 'MATH 140').click();
+  await locateText(page, 'Something went wrong').waitFor();
+  await capture('render-error');
 }

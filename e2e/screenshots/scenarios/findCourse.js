@@ -1,3 +1,4 @@
+import { cacheKeys } from '../../../src/storage/cacheKeys.js';
 import {
   REQUEST_PATTERNS,
   chooseSchool,
@@ -135,6 +136,20 @@ export async function captureSearchFailures(page, capture) {
   await capture('search-loading');
   await locateText(page, 'Search unavailable, try again').waitFor();
   await capture('search-error');
+}
+
+export async function captureEvictedResults(page, capture) {
+  await chooseSchool(page);
+  await submitSearch(page, 'calculus');
+  await locateCourseRow(page, 'MATH 140').waitFor();
+  await page.evaluate(
+    (key) => localStorage.removeItem(key),
+    cacheKeys.forSearch({ schoolId: 'lakemont-state', query: 'calculus' }),
+  );
+  await page.reload();
+  await pressControl(page, 'calculus, Today');
+  await locateControl(page, 'Search again').waitFor();
+  await capture('search-evicted');
 }
 
 export async function captureSchoolWithoutTitles(page, capture) {
