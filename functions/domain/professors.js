@@ -28,11 +28,6 @@ function findLastTerms(groups) {
   return lastTerms;
 }
 
-/** Returns whether summarizeProfessors finds a professor among all of the course's groups. */
-export function hasProfessors({ gradeGroups }) {
-  return gradeGroups.some((group) => group.instructorId !== null && hasLetterGrades(group));
-}
-
 /**
  * Splits some of a course's groups by professor. A row is a summary with `id`, `name` and
  * `lastTerm`, which is that of the whole course whatever the groups.

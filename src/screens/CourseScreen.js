@@ -1,13 +1,14 @@
 import { useDeferredValue, useEffect } from 'react';
 
 import { CourseDetail } from '../components/course/CourseDetail.js';
+import { CoursePreview } from '../components/course/CoursePreview.js';
 import { MissingCourseScreen } from '../components/course/MissingCourseScreen.js';
 import { useCourse } from '../hooks/useDocuments.js';
 import { recordOpenedCourse } from '../stores/courseListStore.js';
 
 export function CourseScreen({ route }) {
   const { courseId } = route.params;
-  // The screen starts to slide in after its first frame, so that frame does the least work.
+  // The screen starts to slide in after its first frame, so all but the preview waits for it.
   const isFirstFrame = useDeferredValue(false, true);
   const query = useCourse(courseId, { isFetchEnabled: !isFirstFrame });
   const course = query.data;
@@ -16,5 +17,6 @@ export function CourseScreen({ route }) {
   }, [course, isFirstFrame]);
 
   if (!course) return <MissingCourseScreen courseId={courseId} query={query} />;
-  return <CourseDetail key={courseId} course={course} isFirstFrame={isFirstFrame} />;
+  if (isFirstFrame) return <CoursePreview course={course} />;
+  return <CourseDetail key={courseId} course={course} />;
 }

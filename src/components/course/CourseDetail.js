@@ -1,17 +1,14 @@
-import { formatCourseCode } from '@gradeline/domain/courseCodes';
 import { buildCourseView } from '@gradeline/domain/courseViews';
-import { hasProfessors } from '@gradeline/domain/professors';
 import { composeCourseMessage } from '@gradeline/domain/shareMessages';
-import { getCourseTitle, joinDetails } from '@gradeline/domain/summaryText';
 import { ALL_TERMS } from '@gradeline/domain/termRanges';
 import { useMemo, useState } from 'react';
 
 import { useScrollToField } from '../../hooks/useScrollToField.js';
 import { useSchool } from '../../navigation/SchoolContext.js';
-import { ScreenTitle } from '../common/Headings.js';
 import { Screen, ScreenList } from '../common/Screen.js';
 import { TopBar } from '../common/TopBar.js';
 
+import { CourseTitle } from './CourseTitle.js';
 import { Notes } from './Notes.js';
 import { SaveButton } from './SaveButton.js';
 import { ShareButton } from './ShareButton.js';
@@ -23,15 +20,11 @@ import { useTermTab } from './useTermTab.js';
 
 const INITIAL_ROW_COUNT = 4;
 
-/** While `isFirstFrame`, it shows only the title, figures and bar, and derives no tab's rows. */
-export function CourseDetail({ course, isFirstFrame }) {
+export function CourseDetail({ course }) {
   const school = useSchool();
   const [range, setRange] = useState(ALL_TERMS);
-  const view = useMemo(
-    () => buildCourseView(isFirstFrame ? { ...course, gradeGroups: [] } : course, school, range),
-    [isFirstFrame, course, school, range],
-  );
-  const [tabName, setTabName] = useState(() => (hasProfessors(course) ? 'professors' : 'terms'));
+  const view = useMemo(() => buildCourseView(course, school, range), [course, school, range]);
+  const [tabName, setTabName] = useState(view.professors.length > 0 ? 'professors' : 'terms');
   const { listRef, scrollToAnchor, onAnchorLayout } = useScrollToField();
   const professorTab = useProfessorTab({
     course,
@@ -53,7 +46,7 @@ export function CourseDetail({ course, isFirstFrame }) {
             composeMessage={() => composeCourseMessage(view, { course, school, range })}
           />
         )}
-        {!isFirstFrame && <SaveButton course={course} />}
+        <SaveButton course={course} />
       </TopBar>
       <ScreenList
         ref={listRef}
@@ -65,16 +58,8 @@ export function CourseDetail({ course, isFirstFrame }) {
         windowSize={3}
         header={
           <>
-            <ScreenTitle
-              title={formatCourseCode(course)}
-              subtitle={joinDetails([getCourseTitle(course), course.deptName]) || school.shortName}
-            />
-            <SummaryCard
-              course={course}
-              range={range}
-              onChangeRange={setRange}
-              isFirstFrame={isFirstFrame}
-            />
+            <CourseTitle course={course} />
+            <SummaryCard course={course} range={range} onChangeRange={setRange} />
             {hasRecords && (
               <>
                 <TabBar
@@ -92,12 +77,10 @@ export function CourseDetail({ course, isFirstFrame }) {
           </>
         }
         footer={
-          !isFirstFrame && (
-            <>
-              <Notes notes={[tab.remainderNote]} />
-              <SourceFooter />
-            </>
-          )
+          <>
+            <Notes notes={[tab.remainderNote]} />
+            <SourceFooter />
+          </>
         }
       />
       {tab.bottomBar}

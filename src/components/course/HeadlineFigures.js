@@ -2,6 +2,7 @@ import { describeBaseline } from '@gradeline/domain/figureExplanations';
 import { FIGURE_LABELS, describeFigureValue } from '@gradeline/domain/supportedFigures';
 import { View } from 'react-native';
 
+import { useDepartments } from '../../hooks/useDocuments.js';
 import { useIsTextLarge } from '../../theme/useFontScale.js';
 import { createStylesHook, useTheme } from '../../theme/useTheme.js';
 import { AppText, Caption, Emphasis } from '../common/AppText.js';
@@ -42,9 +43,10 @@ function HeadlineFigure({ figureName, summary, course, department, variant, styl
   );
 }
 
-/** The course's A rate and GPA. `department` gives the baseline and may be undefined. */
-export function HeadlineFigures({ summary, course, department }) {
+/** The course's A rate and GPA, with the department's A rate once it has loaded. */
+export function HeadlineFigures({ summary, course }) {
   const styles = useStyles();
+  const department = useDepartments().data?.find(({ dept }) => dept === course.dept);
   const isTextLarge = useIsTextLarge();
   // At the hero size, "100.0%" and a GPA do not fit side by side on a small phone.
   const variant = describeFigureValue('aRate', summary) === '100.0%' ? 'compactHero' : 'hero';
