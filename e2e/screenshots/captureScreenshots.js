@@ -32,7 +32,7 @@ async function captureScreenshots(browser, { only, output }) {
     await page.context().close();
   }
   if (defects.length > 0) {
-    throw new LauncherError(`Controls fail the accessibility audit:\n${defects.join('\n')}`);
+    throw new LauncherError(`States fail the accessibility audit:\n${defects.join('\n')}`);
   }
 }
 

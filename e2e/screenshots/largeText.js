@@ -8,7 +8,7 @@ const RENDER_DELAY_MS = 120;
  * itself. Returns a function that restores the sizes.
  */
 function scaleText({ fontScale, smallestDisplaySize }) {
-  const originals = [...document.querySelectorAll('[dir=auto]')]
+  const originals = [...document.querySelectorAll('[dir=auto], [dir=auto] span')]
     .map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       return {

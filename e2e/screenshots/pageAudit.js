@@ -16,3 +16,21 @@ export function listControlDefects(minimumTargetSize) {
       return [`"${label}" is ${Math.round(width)} x ${Math.round(height)} pt`];
     });
 }
+
+/** Runs in the page. Returns one message per visible word that a line break splits. */
+export function listSplitWords() {
+  const textNodes = [...document.querySelectorAll('[dir=auto]')]
+    .filter((element) => element.checkVisibility({ visibilityProperty: true }))
+    .flatMap((element) => [...element.childNodes])
+    .filter((node) => node.nodeType === Node.TEXT_NODE);
+  return textNodes.flatMap((node) =>
+    [...node.data.matchAll(/[\p{L}\d]+/gu)]
+      .filter(({ 0: word, index }) => {
+        const range = new Range();
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        return range.getClientRects().length > 1;
+      })
+      .map(([word]) => `"${word}" is split across lines`),
+  );
+}

@@ -14,7 +14,8 @@ export const DISCLAIMER_SENTENCES = [
 export const NO_RECORD_TEXT = 'No record';
 export const SMALL_SAMPLE_TEXT = 'small sample';
 
-function preventWrapping(text) {
+/** Replaces each space with a non-breaking one. */
+export function preventWrapping(text) {
   return text.replace(/ /g, '\u00a0');
 }
 

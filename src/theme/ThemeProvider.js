@@ -1,10 +1,10 @@
 import * as SystemUI from 'expo-system-ui';
 import { useEffect, useMemo } from 'react';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { DefaultTheme, PaperProvider, configureFonts } from 'react-native-paper';
 
 import { darkTheme, lightTheme } from './themes.js';
-import { FontScaleContext } from './useFontScale.js';
+import { FontScaleProvider } from './useFontScale.js';
 import { ReducedMotionProvider } from './useReducedMotion.js';
 import { ThemeContext } from './useTheme.js';
 
@@ -34,7 +34,6 @@ function createPaperTheme({ isDark, colors, fontFamilies }) {
 
 /** Provides the system's color scheme, Reduce Motion and, unless `fontScale` is given, text size. */
 export function ThemeProvider({ fontScale, children }) {
-  const systemFontScale = useWindowDimensions().fontScale;
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
   // The native root view shows behind the keyboard and during transitions.
@@ -43,11 +42,11 @@ export function ThemeProvider({ fontScale, children }) {
   }, [theme]);
   return (
     <ThemeContext value={theme}>
-      <FontScaleContext value={fontScale ?? systemFontScale}>
+      <FontScaleProvider fontScale={fontScale}>
         <ReducedMotionProvider>
           <PaperProvider theme={paperTheme}>{children}</PaperProvider>
         </ReducedMotionProvider>
-      </FontScaleContext>
+      </FontScaleProvider>
     </ThemeContext>
   );
 }

@@ -1,15 +1,26 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-const LARGE_FONT_SCALE = 1.3;
+// Side-by-side content needs this window width, in points at the default text size.
+const MINIMUM_ROW_WIDTH = 310;
 
-export const FontScaleContext = createContext(1);
+const FontScaleContext = createContext({ fontScale: 1, isTextLarge: false });
 
-/** Returns the system's text size as a multiple of the default size. */
-export function useFontScale() {
-  return useContext(FontScaleContext);
+/** Provides the system's text size, or `fontScale` where that is given. */
+export function FontScaleProvider({ fontScale: givenFontScale, children }) {
+  const { width, fontScale: systemFontScale } = useWindowDimensions();
+  const fontScale = givenFontScale ?? systemFontScale;
+  const isTextLarge = width / fontScale < MINIMUM_ROW_WIDTH;
+  const value = useMemo(() => ({ fontScale, isTextLarge }), [fontScale, isTextLarge]);
+  return <FontScaleContext value={value}>{children}</FontScaleContext>;
 }
 
-/** Returns whether the system's text size is so large that side-by-side content should stack. */
+/** Returns the text size as a multiple of the default size. */
+export function useFontScale() {
+  return useContext(FontScaleContext).fontScale;
+}
+
+/** Returns whether the text is so large for the window that side-by-side content should stack. */
 export function useIsTextLarge() {
-  return useFontScale() > LARGE_FONT_SCALE;
+  return useContext(FontScaleContext).isTextLarge;
 }

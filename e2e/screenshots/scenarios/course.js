@@ -116,5 +116,7 @@ export async function captureRenderError(page, capture) {
   await relaunchOffline(page);
   await locateCourseRow(page, 'MATH 140').click();
   await locateText(page, 'Something went wrong').waitFor();
+  // The unmounted navigator leaves the body at a fixed height, which a phone does not have.
+  await page.addStyleTag({ content: 'body { height: 100% }' });
   await capture('render-error');
 }

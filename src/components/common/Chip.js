@@ -46,7 +46,7 @@ const useStyles = createStylesHook(({ colors, radii, sizes, spacing }) => ({
     minHeight: sizes.touchTarget,
     maxWidth: '100%',
     justifyContent: 'center',
-    paddingHorizontal: spacing.lg - 2,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderWidth: 1,
     borderRadius: radii.sheet,

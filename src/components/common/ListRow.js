@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useIsTextLarge } from '../../theme/useFontScale.js';
 import { createStylesHook, useTheme } from '../../theme/useTheme.js';
 
 import { AppText, Caption } from './AppText.js';
@@ -17,6 +18,7 @@ export function ListRow({
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   return (
     <Touchable
       aria-label={[title, description, value].filter(Boolean).join(', ')}
@@ -27,8 +29,9 @@ export function ListRow({
         <View style={styles.text}>
           <AppText variant={description ? 'bodyStrong' : 'body'}>{title}</AppText>
           {description ? <Caption>{description}</Caption> : null}
+          {value && isTextLarge ? <Caption>{value}</Caption> : null}
         </View>
-        {value ? <Caption style={styles.value}>{value}</Caption> : null}
+        {value && !isTextLarge ? <Caption style={styles.value}>{value}</Caption> : null}
         {trailingIcon && <Icon name={trailingIcon} size={18} color={colors.secondaryText} />}
       </View>
     </Touchable>

@@ -1,5 +1,6 @@
 import { TextInput, View } from 'react-native';
 
+import { useIsTextLarge } from '../../theme/useFontScale.js';
 import { createStylesHook, useTheme } from '../../theme/useTheme.js';
 
 import { AppText, MAXIMUM_FONT_SCALE } from './AppText.js';
@@ -7,9 +8,13 @@ import { Icon } from './Icon.js';
 import { IconButton } from './IconButton.js';
 import { Touchable } from './Touchable.js';
 
-/** A text field for searching or filtering. `label` is the accessibility label. */
+/**
+ * A text field for searching or filtering. `label` is the accessibility label. Large text takes the
+ * icon's room and gets a one-word placeholder, since the field cannot wrap.
+ */
 export function SearchField({
   label,
+  placeholder,
   value,
   onChangeText,
   onClear = () => onChangeText(''),
@@ -18,12 +23,14 @@ export function SearchField({
 }) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
+  const isTextLarge = useIsTextLarge();
   return (
-    <View style={[styles.frame, styles.content, style]}>
-      <Icon name="search" size={20} />
+    <View style={[styles.frame, styles.content, isTextLarge && styles.withoutIcon, style]}>
+      {!isTextLarge && <Icon name="search" size={20} />}
       <TextInput
         role="searchbox"
         aria-label={label}
+        placeholder={isTextLarge ? 'Search' : placeholder}
         value={value}
         onChangeText={onChangeText}
         returnKeyType="search"
@@ -71,6 +78,7 @@ const useStyles = createStylesHook(({ colors, radii, sizes, spacing, typography 
     alignItems: 'center',
     paddingLeft: spacing.lg,
   },
+  withoutIcon: { paddingLeft: 0 },
   input: {
     ...typography.input,
     flex: 1,

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { createStylesHook } from '../../theme/useTheme.js';
 import { StackedBar } from '../charts/StackedBar.js';
+import { AdaptiveRow } from '../common/AdaptiveRow.js';
 import { AppText, Caption } from '../common/AppText.js';
 import { Touchable } from '../common/Touchable.js';
 import { NameWithTags } from '../course/NameWithTags.js';
@@ -27,12 +28,12 @@ export function SelectableRow({ id, name, details, summary, selection }) {
     .join(', ');
   const content = (
     <View style={styles.content}>
-      <View style={styles.heading}>
-        <View style={styles.text}>
-          <NameWithTags name={name} summary={summary} />
-        </View>
-        <AppText variant="heading">{aRateText}</AppText>
-      </View>
+      <AdaptiveRow
+        alignItems="baseline"
+        trailing={<AppText variant="heading">{aRateText}</AppText>}
+      >
+        <NameWithTags name={name} summary={summary} />
+      </AdaptiveRow>
       <Caption style={styles.details}>{details.join('\n')}</Caption>
       <StackedBar counts={summary.counts} />
     </View>
@@ -71,6 +72,4 @@ const useStyles = createStylesHook(({ spacing }) => ({
   },
   content: { flex: 1 },
   details: { marginBottom: spacing.sm },
-  heading: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  text: { flex: 1 },
 }));

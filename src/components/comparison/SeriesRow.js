@@ -1,6 +1,8 @@
 import { describeEnrollment, describeOtherMarks } from '@gradeline/domain/summaryText';
 import { View } from 'react-native';
 
+import { useIsCardNarrow } from '../../hooks/useChartWidth.js';
+import { useIsTextLarge } from '../../theme/useFontScale.js';
 import { createStylesHook } from '../../theme/useTheme.js';
 import { LetterBreakdown } from '../charts/LetterBreakdown.js';
 import { Caption } from '../common/AppText.js';
@@ -11,15 +13,22 @@ import { NameWithTags } from '../course/NameWithTags.js';
 export function SeriesRow({ summary, color }) {
   const styles = useStyles();
   const otherMarks = describeOtherMarks(summary.counts);
+  const isNarrow = useIsCardNarrow();
+  const isTextLarge = useIsTextLarge();
+  // Large text already has the full width, because the figures move below it.
+  const areDetailsBelow = isNarrow && !isTextLarge;
+  const details = (
+    <Caption>{[summary.title, describeEnrollment(summary)].filter(Boolean).join('\n')}</Caption>
+  );
   return (
     <View style={styles.row}>
       <View style={styles.heading}>
         <View style={[styles.mark, { backgroundColor: color }]} />
         <FigureHeading summary={summary}>
           <NameWithTags name={summary.name} summary={summary} />
-          {summary.title ? <Caption>{summary.title}</Caption> : null}
-          <Caption>{describeEnrollment(summary)}</Caption>
+          {!areDetailsBelow && details}
         </FigureHeading>
+        {areDetailsBelow && details}
       </View>
       <LetterBreakdown counts={summary.counts} />
       {otherMarks && <Caption>{otherMarks}, not in the rates</Caption>}

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { useIsTextLarge } from '../../theme/useFontScale.js';
 import { createStylesHook } from '../../theme/useTheme.js';
+import { AdaptiveRow } from '../common/AdaptiveRow.js';
 import { AppText, Caption } from '../common/AppText.js';
 
 import { FigureButton } from './FigureButton.js';
@@ -37,20 +38,20 @@ export function FigureHeading({ summary, variant = 'figure', figureColors, child
     );
   }
 
-  return (
-    <View style={isTextLarge ? styles.column : styles.row}>
-      <View accessible style={!isTextLarge && styles.text}>
-        {children}
-      </View>
-      <View style={styles.figures}>{listSupportedFigures(summary).map(renderFigure)}</View>
+  const figures = (
+    <View style={[styles.figures, isTextLarge && styles.stackedFigures]}>
+      {listSupportedFigures(summary).map(renderFigure)}
     </View>
+  );
+  return (
+    <AdaptiveRow alignItems="flex-start" trailing={figures}>
+      <View accessible>{children}</View>
+    </AdaptiveRow>
   );
 }
 
 const useStyles = createStylesHook(({ spacing }) => ({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  column: { gap: spacing.xs },
-  text: { flex: 1 },
   figures: { flexDirection: 'row', gap: spacing.md },
+  stackedFigures: { gap: spacing.xl, marginTop: spacing.sm },
   trailingFigure: { alignItems: 'flex-end' },
 }));

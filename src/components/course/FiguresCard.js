@@ -32,10 +32,5 @@ export function FiguresCard({ course, summary, scope, children }) {
 
 const useStyles = createStylesHook(({ sizes, spacing }) => ({
   card: { gap: spacing.md, paddingTop: spacing.xs },
-  scope: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
+  scope: { minHeight: sizes.touchTarget },
 }));

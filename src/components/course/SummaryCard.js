@@ -14,6 +14,7 @@ import { View } from 'react-native';
 import { useSchool } from '../../navigation/SchoolContext.js';
 import { createStylesHook } from '../../theme/useTheme.js';
 import { LetterBreakdown } from '../charts/LetterBreakdown.js';
+import { AdaptiveRow } from '../common/AdaptiveRow.js';
 import { AppText } from '../common/AppText.js';
 
 import { EmptyRangeCard } from './EmptyRangeCard.js';
@@ -35,7 +36,7 @@ function RangeSummaryCard({ course, rangeSummary, range, onChangeRange }) {
   ];
 
   const scope = (
-    <>
+    <AdaptiveRow trailing={<RangeButton course={course} range={range} onChange={onChangeRange} />}>
       <View style={styles.coverage}>
         <NameWithTags
           name={joinDetails([
@@ -47,8 +48,7 @@ function RangeSummaryCard({ course, rangeSummary, range, onChangeRange }) {
           color="secondaryText"
         />
       </View>
-      <RangeButton course={course} range={range} onChange={onChangeRange} />
-    </>
+    </AdaptiveRow>
   );
 
   return (
@@ -91,5 +91,5 @@ export const SummaryCard = memo(function SummaryCard({ course, range, onChangeRa
 });
 
 const useStyles = createStylesHook(({ spacing }) => ({
-  coverage: { flex: 1, paddingVertical: spacing.xs },
+  coverage: { paddingVertical: spacing.xs },
 }));

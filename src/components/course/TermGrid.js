@@ -46,7 +46,7 @@ export function TermGrid({ terms, onSelect }) {
 const useStyles = createStylesHook(({ colors, opacities, radii, sizes, spacing }) => ({
   grid: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  year: { minWidth: 48 },
+  year: { minWidth: 48, paddingRight: spacing.xs },
   cells: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   cell: {
     flexGrow: 1,

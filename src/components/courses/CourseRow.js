@@ -12,8 +12,10 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useSchool } from '../../navigation/SchoolContext.js';
+import { useIsTextLarge } from '../../theme/useFontScale.js';
 import { createStylesHook, useTheme } from '../../theme/useTheme.js';
 import { StackedBar } from '../charts/StackedBar.js';
+import { AdaptiveRow } from '../common/AdaptiveRow.js';
 import { AppText, Caption } from '../common/AppText.js';
 import { Icon } from '../common/Icon.js';
 import { Tag } from '../common/Tag.js';
@@ -22,6 +24,26 @@ import { Touchable } from '../common/Touchable.js';
 function describeGradedCount({ hasTooFewGraded, totalGraded }) {
   if (hasTooFewGraded) return TOO_FEW_STUDENTS_TEXT;
   return totalGraded === 0 ? NO_LETTER_GRADES_TEXT : `${formatCount(totalGraded)}\u00a0graded`;
+}
+
+function ARateFigure({ text, isSupported }) {
+  const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
+  const columnStyle = [styles.figureColumn, !isSupported && styles.unsupportedColumn];
+  return (
+    <View style={isTextLarge ? styles.figureLine : columnStyle}>
+      {isSupported ? (
+        <AppText variant="heading" style={!isTextLarge && styles.aRate}>
+          {text}
+        </AppText>
+      ) : (
+        <Caption variant="small" style={!isTextLarge && styles.unsupportedFigure}>
+          {text}
+        </Caption>
+      )}
+      <Caption>A rate</Caption>
+    </View>
+  );
 }
 
 /** A search result or listed course. `onPress` receives the course. */
@@ -41,32 +63,21 @@ export const CourseRow = memo(function CourseRow({ course, onPress }) {
   return (
     <Touchable aria-label={label} onPress={() => onPress(course)}>
       <View style={styles.row}>
-        <View style={styles.columns}>
-          <View style={styles.description}>
-            <View style={styles.codeLine}>
-              <AppText variant="bodyStrong" style={styles.code}>
-                {code}
-              </AppText>
-              {course.isSaved && (
-                <Icon name="bookmarkFilled" size={15} color={colors.secondaryText} />
-              )}
-              {lastTaughtText && <Tag label={lastTaughtText} tone="warning" />}
-            </View>
-            <Caption>{details.join(' · ')}</Caption>
-          </View>
-          <View style={[styles.figure, aRate === null && styles.unsupportedColumn]}>
-            {aRate === null ? (
-              <Caption variant="small" style={styles.unsupportedFigure}>
-                {aRateText}
-              </Caption>
-            ) : (
-              <AppText variant="heading" style={styles.aRate}>
-                {aRateText}
-              </AppText>
+        <AdaptiveRow
+          alignItems="flex-start"
+          trailing={<ARateFigure text={aRateText} isSupported={aRate !== null} />}
+        >
+          <View style={styles.codeLine}>
+            <AppText variant="bodyStrong" style={styles.code}>
+              {code}
+            </AppText>
+            {course.isSaved && (
+              <Icon name="bookmarkFilled" size={15} color={colors.secondaryText} />
             )}
-            <Caption>A rate</Caption>
+            {lastTaughtText && <Tag label={lastTaughtText} tone="warning" />}
           </View>
-        </View>
+          <Caption>{details.join(' · ')}</Caption>
+        </AdaptiveRow>
         {aRate !== null && <StackedBar counts={course} />}
       </View>
     </Touchable>
@@ -80,8 +91,6 @@ const useStyles = createStylesHook(({ spacing, typography }) => ({
     paddingTop: spacing.sm + 2,
     paddingBottom: spacing.md,
   },
-  columns: { flexDirection: 'row', gap: spacing.md },
-  description: { flex: 1 },
   codeLine: {
     minHeight: typography.heading.lineHeight,
     flexDirection: 'row',
@@ -90,7 +99,14 @@ const useStyles = createStylesHook(({ spacing, typography }) => ({
     columnGap: spacing.sm,
   },
   code: { flexShrink: 1 },
-  figure: { maxWidth: '40%', alignItems: 'flex-end' },
+  figureColumn: { maxWidth: '40%', alignItems: 'flex-end' },
+  figureLine: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
   // Aligns the serif figure's baseline with the code's.
   aRate: { top: spacing.xs / 2 },
   unsupportedColumn: { maxWidth: '31%' },

@@ -1,10 +1,12 @@
 import { FREE_SEARCH_LIMIT } from '@gradeline/domain/quota';
+import { preventWrapping } from '@gradeline/domain/summaryText';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { useQuotaSummary } from '../../hooks/useQuotaSummary.js';
 import { useIsPro } from '../../stores/accountStore.js';
 import { createStylesHook } from '../../theme/useTheme.js';
+import { AdaptiveRow } from '../common/AdaptiveRow.js';
 import { Caption } from '../common/AppText.js';
 import { Tag } from '../common/Tag.js';
 import { TextButton } from '../common/TextButton.js';
@@ -24,34 +26,38 @@ export function QuotaLine() {
       </View>
     );
   }
+  const upgradeButton = remainingCount === 0 && (
+    <TextButton
+      label="Go Pro"
+      onPress={() => navigation.navigate('Upgrade')}
+      style={styles.upgrade}
+    />
+  );
   return (
-    <View style={styles.line}>
-      <View style={styles.meter} aria-hidden>
-        {Array.from({ length: FREE_SEARCH_LIMIT }, (_, index) => (
-          <View
-            key={index}
-            style={[styles.segment, index < remainingCount && styles.remainingSegment]}
-          />
-        ))}
+    <AdaptiveRow trailing={upgradeButton}>
+      <View style={styles.line}>
+        <View style={styles.meter} aria-hidden>
+          {Array.from({ length: FREE_SEARCH_LIMIT }, (_, index) => (
+            <View
+              key={index}
+              style={[styles.segment, index < remainingCount && styles.remainingSegment]}
+            />
+          ))}
+        </View>
+        <Caption style={styles.text}>
+          {resetDateText
+            ? `${remainingText}, next ${preventWrapping(`resets ${resetDateText}`)}`
+            : remainingText}
+        </Caption>
       </View>
-      <Caption style={styles.text}>
-        {resetDateText ? `${remainingText}, next resets ${resetDateText}` : remainingText}
-      </Caption>
-      {remainingCount === 0 && (
-        <TextButton
-          label="Go Pro"
-          onPress={() => navigation.navigate('Upgrade')}
-          style={styles.upgrade}
-        />
-      )}
-    </View>
+    </AdaptiveRow>
   );
 }
 
 const useStyles = createStylesHook(({ colors, radii, spacing }) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
-  upgrade: { marginVertical: -spacing.sm },
+  upgrade: { marginVertical: -spacing.xs },
   meter: { flexDirection: 'row', gap: spacing.xs },
   segment: { width: 15, height: 6, borderRadius: radii.full, backgroundColor: colors.border },
   remainingSegment: { backgroundColor: colors.accent },

@@ -46,9 +46,10 @@ const useStyles = createStylesHook(({ spacing }) => ({
   name: { flex: 1, alignSelf: 'center' },
   coverageRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     marginTop: -spacing.xs,
   },
-  coverage: { flexShrink: 1 },
+  coverage: { flexShrink: 1, paddingVertical: spacing.xs },
 }));

@@ -5,13 +5,14 @@ import {
   listResultOrders,
 } from '@gradeline/domain/searchResults';
 import { useMemo, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useRefreshedResultSet } from '../../hooks/useCourseSearch.js';
 import { useSchool } from '../../navigation/SchoolContext.js';
 import { useOpenCourse } from '../../navigation/useOpenCourse.js';
 import { createStylesHook } from '../../theme/useTheme.js';
+import { AdaptiveRow } from '../common/AdaptiveRow.js';
 import { Caption } from '../common/AppText.js';
 import { Chip } from '../common/Chip.js';
 import { ScreenList } from '../common/Screen.js';
@@ -71,16 +72,20 @@ export function SearchResults({ query, resultSet }) {
       keyboardDismissMode="on-drag"
       header={
         <>
-          <View style={styles.summaryRow}>
-            <Caption style={styles.count}>{countText}</Caption>
-            {results.length > 1 && (
-              <SortButton
-                options={orders.map((value) => ({ value, label: ORDER_LABELS[value] }))}
-                selectedValue={order}
-                onSelect={setSelectedOrder}
-              />
-            )}
-          </View>
+          <AdaptiveRow
+            style={styles.summaryRow}
+            trailing={
+              results.length > 1 && (
+                <SortButton
+                  options={orders.map((value) => ({ value, label: ORDER_LABELS[value] }))}
+                  selectedValue={order}
+                  onSelect={setSelectedOrder}
+                />
+              )
+            }
+          >
+            <Caption>{countText}</Caption>
+          </AdaptiveRow>
           {matchCount > results.length && (
             <Caption>
               Showing the best {formatCount(results.length)} of {formatCount(matchCount)} matches.
@@ -106,14 +111,7 @@ export function SearchResults({ query, resultSet }) {
 }
 
 const useStyles = createStylesHook(({ sizes, spacing }) => ({
-  summaryRow: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    columnGap: spacing.md,
-    marginBottom: -spacing.sm,
-  },
-  count: { flex: 1 },
+  summaryRow: { minHeight: sizes.touchTarget, marginBottom: -spacing.xs },
   levelScroll: { marginHorizontal: -spacing.gutter },
   levelRow: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
 }));

@@ -16,11 +16,16 @@ export function GradeLegend() {
   return (
     <View aria-hidden style={styles.line}>
       <Legend items={items} />
-      <Caption>A rate</Caption>
+      <Caption style={styles.rateHeading}>A rate</Caption>
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ spacing }) => ({
-  line: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+  },
+  rateHeading: { marginLeft: 'auto' },
 }));

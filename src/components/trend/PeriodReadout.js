@@ -3,19 +3,16 @@ import { describePeriodFigures, describePeriodSize } from '@gradeline/domain/tre
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { useChartWidth } from '../../hooks/useChartWidth.js';
+import { useIsCardNarrow } from '../../hooks/useChartWidth.js';
 import { createStylesHook } from '../../theme/useTheme.js';
 import { AppText, Caption } from '../common/AppText.js';
 import { FigureHeading } from '../course/FigureHeading.js';
 import { NameWithTags } from '../course/NameWithTags.js';
 
-// Below this width, a label such as "Summer 2026" does not fit beside the figures at full size.
-const NARROW_WIDTH = 290;
-
 /** The selected period's figures and counts. `coursePeriod` adds the whole course's figures. */
 export function PeriodReadout({ period, coursePeriod, figureColors, isDragging }) {
   const styles = useStyles();
-  const isNarrow = useChartWidth() < NARROW_WIDTH;
+  const isNarrow = useIsCardNarrow();
   const variant = isNarrow ? 'figure' : 'heading';
   const [height, setHeight] = useState(0);
   return (

@@ -19,13 +19,16 @@ const BAR_HEIGHT = 16;
 
 function GapRow({ period }) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
     <View accessible aria-label={describePeriod(period)} style={styles.row}>
       <View style={styles.name}>
         <AppText variant="captionStrong">{period.label}</AppText>
         {period.counts.other > 0 && <Caption>{describeOtherMarks(period.counts)}</Caption>}
       </View>
-      <Caption style={styles.gapText}>{GAP_TEXT[period.gapReason]}</Caption>
+      <Caption style={isTextLarge ? styles.belowName : styles.gapText}>
+        {GAP_TEXT[period.gapReason]}
+      </Caption>
     </View>
   );
 }
@@ -37,6 +40,7 @@ export const PeriodRow = memo(function PeriodRow({ period, coursePeriod }) {
   const isTextLarge = useIsTextLarge();
   const [isExpanded, setIsExpanded] = useState(false);
   if (!hasFigures(period)) return <GapRow period={period} />;
+  const rateStyle = [styles.rate, isTextLarge && styles.largeRate];
   return (
     <>
       <Touchable
@@ -50,12 +54,12 @@ export const PeriodRow = memo(function PeriodRow({ period, coursePeriod }) {
             <Caption>{describeGradedCount(period)}</Caption>
             <CaveatTags summary={period} />
           </View>
-          <View style={[styles.bars, isTextLarge && styles.barsBelowName]}>
+          <View style={[styles.bars, isTextLarge && styles.belowName]}>
             <View style={styles.barLine}>
               <View style={styles.bar}>
                 <StackedBar counts={period.counts} height={BAR_HEIGHT} />
               </View>
-              <AppText variant="figure" style={styles.rate}>
+              <AppText variant="figure" style={rateStyle}>
                 {formatFigure('aRate', period)}
               </AppText>
             </View>
@@ -64,7 +68,7 @@ export const PeriodRow = memo(function PeriodRow({ period, coursePeriod }) {
                 <View style={styles.bar}>
                   <StackedBar counts={coursePeriod.counts} />
                 </View>
-                <Caption style={styles.rate}>{formatFigure('aRate', coursePeriod)}</Caption>
+                <Caption style={rateStyle}>{formatFigure('aRate', coursePeriod)}</Caption>
               </View>
             )}
           </View>
@@ -94,9 +98,10 @@ const useStyles = createStylesHook(({ sizes, spacing }) => ({
   name: { minWidth: 92, alignItems: 'flex-start' },
   gapText: { flex: 1 },
   bars: { flexGrow: 1 },
-  barsBelowName: { width: '100%' },
+  belowName: { width: '100%' },
   barLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   bar: { width: 72, flexGrow: 1 },
   rate: { minWidth: 66, textAlign: 'right' },
+  largeRate: { minWidth: 106 },
   details: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 }));

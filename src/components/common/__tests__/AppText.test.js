@@ -1,13 +1,13 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { FontScaleContext } from '../../../theme/useFontScale.js';
+import { FontScaleProvider } from '../../../theme/useFontScale.js';
 import { AppText } from '../AppText.js';
 
 function renderText(fontScale, textProps) {
   render(
-    <FontScaleContext value={fontScale}>
+    <FontScaleProvider fontScale={fontScale}>
       <AppText {...textProps}>Text</AppText>
-    </FontScaleContext>,
+    </FontScaleProvider>,
   );
   return screen.getByText('Text');
 }
