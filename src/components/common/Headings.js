@@ -4,10 +4,16 @@ import { createStylesHook } from '../../theme/useTheme.js';
 
 import { AppText } from './AppText.js';
 
+// A longer title, such as a code with a spelled-out department, takes the next smaller size.
+const MAXIMUM_FULL_SIZE_LENGTH = 20;
+
 export function ScreenTitle({ title, subtitle }) {
   return (
     <View>
-      <AppText variant="title" role="heading">
+      <AppText
+        variant={title.length > MAXIMUM_FULL_SIZE_LENGTH ? 'subtitle' : 'title'}
+        role="heading"
+      >
         {title}
       </AppText>
       {subtitle ? <AppText color="secondaryText">{subtitle}</AppText> : null}

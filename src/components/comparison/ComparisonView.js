@@ -1,7 +1,7 @@
 import { composeComparisonMessage } from '@gradeline/domain/shareMessages';
 import { describeComparison } from '@gradeline/domain/summaryText';
 
-import { useChartWidth } from '../../hooks/useChartWidth.js';
+import { useCardWidth } from '../../hooks/useCardWidth.js';
 import { MINIMUM_SERIES_COUNT } from '../../hooks/useSeriesSelection.js';
 import { useSchool } from '../../navigation/SchoolContext.js';
 import { createStylesHook, useTheme } from '../../theme/useTheme.js';
@@ -21,7 +21,7 @@ import { SeriesRow } from './SeriesRow.js';
 function ComparisonFigures({ series }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const chartWidth = useChartWidth();
+  const chartWidth = useCardWidth();
   return (
     <>
       <Card style={styles.chartCard}>

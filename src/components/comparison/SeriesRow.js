@@ -1,7 +1,7 @@
 import { describeEnrollment, describeOtherMarks } from '@gradeline/domain/summaryText';
 import { View } from 'react-native';
 
-import { useIsCardNarrow } from '../../hooks/useChartWidth.js';
+import { useIsCardNarrow } from '../../hooks/useCardWidth.js';
 import { useIsTextLarge } from '../../theme/useFontScale.js';
 import { createStylesHook } from '../../theme/useTheme.js';
 import { LetterBreakdown } from '../charts/LetterBreakdown.js';

@@ -2,6 +2,7 @@ import { formatQuantity } from '@gradeline/domain/formatting';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
+import { useIsCardNarrow } from '../../hooks/useCardWidth.js';
 import { useSchool } from '../../navigation/SchoolContext.js';
 import { createStylesHook } from '../../theme/useTheme.js';
 import { AppText } from '../common/AppText.js';
@@ -12,6 +13,7 @@ export function SchoolHeader() {
   const styles = useStyles();
   const navigation = useNavigation();
   const school = useSchool();
+  const isNarrow = useIsCardNarrow();
   return (
     <View style={styles.header}>
       <View style={styles.nameRow}>
@@ -25,13 +27,17 @@ export function SchoolHeader() {
         />
       </View>
       <View style={styles.coverageRow}>
-        <AppText color="secondaryText" style={styles.coverage}>
+        <AppText
+          variant={isNarrow ? 'caption' : 'body'}
+          color="secondaryText"
+          style={styles.coverage}
+        >
           {formatQuantity(school.termsCovered, 'term')}, through {school.latestTerm}
         </AppText>
         <TextButton
           label="Change"
           aria-label="Change school"
-          variant="bodyStrong"
+          variant={isNarrow ? 'captionStrong' : 'bodyStrong'}
           onPress={() => navigation.navigate('SchoolPicker')}
         />
       </View>

@@ -3,7 +3,7 @@ import { describePeriodFigures, describePeriodSize } from '@gradeline/domain/tre
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { useIsCardNarrow } from '../../hooks/useChartWidth.js';
+import { useIsCardNarrow } from '../../hooks/useCardWidth.js';
 import { createStylesHook } from '../../theme/useTheme.js';
 import { AppText, Caption } from '../common/AppText.js';
 import { FigureHeading } from '../course/FigureHeading.js';

@@ -9,7 +9,7 @@ import {
 } from '@gradeline/domain/trendText';
 import { memo, useCallback, useMemo, useState } from 'react';
 
-import { useChartWidth } from '../../hooks/useChartWidth.js';
+import { useCardWidth } from '../../hooks/useCardWidth.js';
 import { useSelectedPeriod } from '../../hooks/useSelectedPeriod.js';
 import { createStylesHook, useTheme } from '../../theme/useTheme.js';
 import { Legend } from '../charts/Legend.js';
@@ -31,7 +31,7 @@ function chooseLineColors(colors, hasProfessor) {
 /** Prepares everything that does not depend on the selected period. */
 function useChartModel({ periods, coursePeriods }, unit) {
   const { colors } = useTheme();
-  const width = useChartWidth();
+  const width = useCardWidth();
   return useMemo(() => {
     const periodLists = coursePeriods ? [coursePeriods, periods] : [periods];
     const figureNames = listSupportedFigures(periods.find(hasFigures));

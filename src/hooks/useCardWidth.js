@@ -7,12 +7,12 @@ const CARD_BORDER_WIDTH = 1;
 const NARROW_WIDTH = 290;
 
 /** Returns the content width of a full-width Card, so that a chart draws in the first frame. */
-export function useChartWidth() {
+export function useCardWidth() {
   const { sizes, spacing } = useTheme();
   const screenWidth = Math.min(useWindowDimensions().width, sizes.maximumContentWidth);
   return screenWidth - 2 * (spacing.gutter + CARD_BORDER_WIDTH + spacing.lg);
 }
 
 export function useIsCardNarrow() {
-  return useChartWidth() < NARROW_WIDTH;
+  return useCardWidth() < NARROW_WIDTH;
 }
