@@ -1,7 +1,6 @@
 import { useDeferredValue, useEffect } from 'react';
 
 import { CourseDetail } from '../components/course/CourseDetail.js';
-import { CoursePreview } from '../components/course/CoursePreview.js';
 import { MissingCourseScreen } from '../components/course/MissingCourseScreen.js';
 import { useCourse } from '../hooks/useDocuments.js';
 import { recordOpenedCourse } from '../stores/courseListStore.js';
@@ -17,6 +16,5 @@ export function CourseScreen({ route }) {
   }, [course, isFirstFrame]);
 
   if (!course) return <MissingCourseScreen courseId={courseId} query={query} />;
-  if (isFirstFrame) return <CoursePreview course={course} />;
-  return <CourseDetail key={courseId} course={course} />;
+  return <CourseDetail key={courseId} course={course} isPreview={isFirstFrame} />;
 }

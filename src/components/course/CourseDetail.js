@@ -3,44 +3,37 @@ import { composeCourseMessage } from '@gradeline/domain/shareMessages';
 import { ALL_TERMS } from '@gradeline/domain/termRanges';
 import { useMemo, useState } from 'react';
 
-import { useScrollToField } from '../../hooks/useScrollToField.js';
 import { useSchool } from '../../navigation/SchoolContext.js';
-import { Screen, ScreenList } from '../common/Screen.js';
+import { Screen } from '../common/Screen.js';
 import { TopBar } from '../common/TopBar.js';
 
-import { CourseTitle } from './CourseTitle.js';
-import { Notes } from './Notes.js';
+import { CourseContent } from './CourseContent.js';
+import { CoursePreview } from './CoursePreview.js';
 import { SaveButton } from './SaveButton.js';
 import { ShareButton } from './ShareButton.js';
-import { SourceFooter } from './SourceFooter.js';
-import { SummaryCard } from './SummaryCard.js';
-import { TabBar } from './TabBar.js';
-import { useProfessorTab } from './useProfessorTab.js';
-import { useTermTab } from './useTermTab.js';
 
-const INITIAL_ROW_COUNT = 4;
-
-export function CourseDetail({ course }) {
+/** While `isPreview`, it derives no view and shows only Back and the CoursePreview. */
+export function CourseDetail({ course, isPreview }) {
   const school = useSchool();
   const [range, setRange] = useState(ALL_TERMS);
-  const view = useMemo(() => buildCourseView(course, school, range), [course, school, range]);
-  const [tabName, setTabName] = useState(view.professors.length > 0 ? 'professors' : 'terms');
-  const { listRef, scrollToAnchor, onAnchorLayout } = useScrollToField();
-  const professorTab = useProfessorTab({
-    course,
-    range,
-    view,
-    onFocusFilter: scrollToAnchor,
-    onShowTerms: () => setTabName('terms'),
-  });
-  const termTab = useTermTab({ course, range, view, isActive: tabName === 'terms' });
-  const tab = tabName === 'terms' ? termTab : professorTab;
-  const hasRecords = view.terms.length > 0;
+  const view = useMemo(
+    () => (isPreview ? null : buildCourseView(course, school, range)),
+    [isPreview, course, school, range],
+  );
 
+  // Both results have the same Screen and TopBar, so Back stays mounted and keeps a press or focus.
+  if (isPreview) {
+    return (
+      <Screen>
+        <TopBar />
+        <CoursePreview course={course} />
+      </Screen>
+    );
+  }
   return (
     <Screen>
       <TopBar>
-        {hasRecords && (
+        {view.terms.length > 0 && (
           <ShareButton
             label="Share course"
             composeMessage={() => composeCourseMessage(view, { course, school, range })}
@@ -48,42 +41,7 @@ export function CourseDetail({ course }) {
         )}
         <SaveButton course={course} />
       </TopBar>
-      <ScreenList
-        ref={listRef}
-        ListFooterComponentStyle={tab.footerStyle}
-        data={tab.rows}
-        keyExtractor={tab.getRowKey}
-        renderRow={tab.renderRow}
-        initialNumToRender={INITIAL_ROW_COUNT}
-        windowSize={3}
-        header={
-          <>
-            <CourseTitle course={course} />
-            <SummaryCard course={course} range={range} onChangeRange={setRange} />
-            {hasRecords && (
-              <>
-                <TabBar
-                  tabs={[
-                    { value: 'professors', label: professorTab.label },
-                    { value: 'terms', label: termTab.label },
-                  ]}
-                  selectedValue={tabName}
-                  onSelect={setTabName}
-                  onLayout={onAnchorLayout}
-                />
-                {tab.header}
-              </>
-            )}
-          </>
-        }
-        footer={
-          <>
-            <Notes notes={[tab.remainderNote]} />
-            <SourceFooter />
-          </>
-        }
-      />
-      {tab.bottomBar}
+      <CourseContent course={course} view={view} range={range} onChangeRange={setRange} />
     </Screen>
   );
 }

@@ -3,24 +3,19 @@ import { View } from 'react-native';
 
 import { useSchool } from '../../navigation/SchoolContext.js';
 import { createStylesHook } from '../../theme/useTheme.js';
-import { Screen } from '../common/Screen.js';
-import { TopBar } from '../common/TopBar.js';
 
 import { CourseTitle } from './CourseTitle.js';
 import { FiguresCard } from './FiguresCard.js';
 
-/** The title, figures and bar of CourseDetail, in the same positions. */
+/** The title, figures and bar of CourseContent, in the same positions. */
 export function CoursePreview({ course }) {
   const styles = useStyles();
   const summary = summarizeGroups(course.gradeGroups, useSchool());
   return (
-    <Screen>
-      <TopBar />
-      <View style={styles.content}>
-        <CourseTitle course={course} />
-        <FiguresCard course={course} summary={summary} />
-      </View>
-    </Screen>
+    <View style={styles.content}>
+      <CourseTitle course={course} />
+      <FiguresCard course={course} summary={summary} />
+    </View>
   );
 }
 

@@ -11,7 +11,7 @@ import { ProfessorFilter } from '../professors/ProfessorFilter.js';
 import { ProfessorRow } from '../professors/ProfessorRow.js';
 import { ProfessorToolbar } from '../professors/ProfessorToolbar.js';
 
-/** Returns the professor tab's parts of CourseDetail's list. */
+/** Returns the professor tab's parts of CourseContent's list. */
 export function useProfessorTab({ course, range, view, onFocusFilter, onShowTerms }) {
   const navigation = useNavigation();
   const school = useSchool();

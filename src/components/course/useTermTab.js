@@ -9,7 +9,7 @@ import { BottomBar } from '../common/Screen.js';
 import { GradeLegend } from '../trend/GradeLegend.js';
 import { PeriodRow } from '../trend/PeriodRow.js';
 
-/** Returns the term tab's parts of CourseDetail's list. An inactive tab has only its label. */
+/** Returns the term tab's parts of CourseContent's list. An inactive tab has only its label. */
 export function useTermTab({ course, range, view, isActive }) {
   const navigation = useNavigation();
   const school = useSchool();
