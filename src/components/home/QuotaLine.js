@@ -1,5 +1,4 @@
 import { FREE_SEARCH_LIMIT } from '@gradeline/domain/quota';
-import { preventWrapping } from '@gradeline/domain/summaryText';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
@@ -26,37 +25,36 @@ export function QuotaLine() {
       </View>
     );
   }
-  const upgradeButton = remainingCount === 0 && (
-    <TextButton
-      label="Go Pro"
-      onPress={() => navigation.navigate('Upgrade')}
-      style={styles.upgrade}
-    />
-  );
+  const text = resetDateText ? `${remainingText}, next resets ${resetDateText}` : remainingText;
+  if (remainingCount === 0) {
+    const openUpgrade = () => navigation.navigate('Upgrade');
+    return (
+      <AdaptiveRow
+        trailing={<TextButton label="Go Pro" onPress={openUpgrade} style={styles.upgrade} />}
+      >
+        <Caption style={styles.blockedText}>{text}</Caption>
+      </AdaptiveRow>
+    );
+  }
   return (
-    <AdaptiveRow trailing={upgradeButton}>
-      <View style={styles.line}>
-        <View style={styles.meter} aria-hidden>
-          {Array.from({ length: FREE_SEARCH_LIMIT }, (_, index) => (
-            <View
-              key={index}
-              style={[styles.segment, index < remainingCount && styles.remainingSegment]}
-            />
-          ))}
-        </View>
-        <Caption style={styles.text}>
-          {resetDateText
-            ? `${remainingText}, next ${preventWrapping(`resets ${resetDateText}`)}`
-            : remainingText}
-        </Caption>
+    <View style={styles.line}>
+      <View style={styles.meter} aria-hidden>
+        {Array.from({ length: FREE_SEARCH_LIMIT }, (_, index) => (
+          <View
+            key={index}
+            style={[styles.segment, index < remainingCount && styles.remainingSegment]}
+          />
+        ))}
       </View>
-    </AdaptiveRow>
+      <Caption style={styles.text}>{text}</Caption>
+    </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors, radii, spacing }) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
+  blockedText: { marginRight: spacing.xl },
   upgrade: { marginVertical: -spacing.xs },
   meter: { flexDirection: 'row', gap: spacing.xs },
   segment: { width: 15, height: 6, borderRadius: radii.full, backgroundColor: colors.border },
