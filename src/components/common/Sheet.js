@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import {
   Animated,
   KeyboardAvoidingView,
@@ -75,6 +75,9 @@ function SheetPanel({ title, onClose, children }) {
   );
 }
 
+// A closing sheet keeps its last content, so the frame that shows the choice does not render it.
+const MemoizedSheetPanel = memo(SheetPanel, (_, nextProps) => !nextProps.isVisible);
+
 /** A bottom sheet. Android's back button, a downward drag, the backdrop and Close all call onClose. */
 export function Sheet({ isVisible, ...panelProps }) {
   const isMotionReduced = useReducedMotion();
@@ -91,7 +94,7 @@ export function Sheet({ isVisible, ...panelProps }) {
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={panelProps.onClose}
     >
-      <SheetPanel {...panelProps} />
+      <MemoizedSheetPanel isVisible={isVisible} {...panelProps} />
     </Modal>
   );
 }
