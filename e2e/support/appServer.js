@@ -28,28 +28,38 @@ function createFileServer(rootDirectory) {
 }
 
 /**
- * Builds the dev app for the browser in production mode, serves it on loopback and sets
- * GRADELINE_APP_URL. If that variable is already set, as to the address of `npm run dev`, nothing
- * is built. Resolves to an async function that stops the server.
+ * Builds the dev app for the browser and serves it on loopback. `mode` is 'production' or
+ * 'development'. Resolves to `{ url, stopAppServer }`.
  */
-export async function startAppServer() {
-  if (process.env.GRADELINE_APP_URL) return async () => {};
-
+export async function serveApp(mode) {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'gradeline-web-'));
+  const modeArguments = mode === 'development' ? ['--dev', '--no-minify'] : [];
   await promisify(execFile)(
     'npx',
-    ['expo', 'export', '--platform', 'web', '--output-dir', outputDirectory],
+    ['expo', 'export', '--platform', 'web', '--output-dir', outputDirectory, ...modeArguments],
     {
       cwd: DEV_PROJECT_DIRECTORY,
-      env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      env: { ...process.env, NODE_ENV: mode, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     },
   );
   const server = createFileServer(outputDirectory).listen(0, '127.0.0.1');
   await once(server, 'listening');
-  process.env.GRADELINE_APP_URL = `http://127.0.0.1:${server.address().port}`;
 
-  return async function stopAppServer() {
+  async function stopAppServer() {
     server.close();
     await rm(outputDirectory, { recursive: true });
-  };
+  }
+
+  return { url: `http://127.0.0.1:${server.address().port}`, stopAppServer };
+}
+
+/**
+ * Serves the production-mode build and sets GRADELINE_APP_URL. If that variable is already set, as
+ * to the address of `npm run dev`, nothing is built. Resolves to an async function that stops it.
+ */
+export async function startAppServer() {
+  if (process.env.GRADELINE_APP_URL) return async () => {};
+  const { url, stopAppServer } = await serveApp('production');
+  process.env.GRADELINE_APP_URL = url;
+  return stopAppServer;
 }

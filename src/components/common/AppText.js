@@ -69,7 +69,8 @@ const useStyles = createStylesHook(({ fontFamilies }) => ({
   emphasis: { fontFamily: fontFamilies.serifItalic },
 }));
 
-const useVariantStyles = createStylesHook(({ typography }) => typography);
+// StyleSheet.create writes to its argument in development mode, and the theme is frozen.
+const useVariantStyles = createStylesHook(({ typography }) => ({ ...typography }));
 
 const useMaximumSizeStyles = createStylesHook(({ typography }) =>
   Object.fromEntries(Object.entries(typography).map(createMaximumSizeStyle)),
