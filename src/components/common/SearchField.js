@@ -9,8 +9,8 @@ import { IconButton } from './IconButton.js';
 import { Touchable } from './Touchable.js';
 
 /**
- * A text field for searching or filtering. `label` is the accessibility label. Large text takes the
- * icon's room and gets a one-word placeholder, since the field cannot wrap.
+ * A text field for searching or filtering. `label` is the accessibility label. When the text is
+ * large, it omits the icon and replaces `placeholder` with one word, since the field cannot wrap.
  */
 export function SearchField({
   label,

@@ -75,7 +75,7 @@ function SheetPanel({ title, onClose, children }) {
   );
 }
 
-// A closing sheet keeps its last content, so the frame that shows the choice does not render it.
+// Skips the panel's render while isVisible is false, so a closing sheet keeps its last content.
 const MemoizedSheetPanel = memo(SheetPanel, (_, nextProps) => !nextProps.isVisible);
 
 /** A bottom sheet. Android's back button, a downward drag, the backdrop and Close all call onClose. */

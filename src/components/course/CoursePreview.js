@@ -7,7 +7,7 @@ import { createStylesHook } from '../../theme/useTheme.js';
 import { CourseTitle } from './CourseTitle.js';
 import { FiguresCard } from './FiguresCard.js';
 
-/** The title, figures and bar of CourseContent, in the same positions. */
+/** The title, figures and bar of CourseContent. They move down if its scope line is taller. */
 export function CoursePreview({ course }) {
   const styles = useStyles();
   const summary = summarizeGroups(course.gradeGroups, useSchool());

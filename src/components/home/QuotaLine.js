@@ -54,6 +54,7 @@ export function QuotaLine() {
 const useStyles = createStylesHook(({ colors, radii, spacing }) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
+  // At 320 pt, the margin moves the line break ahead of the reset date.
   blockedText: { marginRight: spacing.xl },
   upgrade: { marginVertical: -spacing.xs },
   meter: { flexDirection: 'row', gap: spacing.xs },
