@@ -1,5 +1,6 @@
 import { formatCourseCode } from './courseCodes.js';
 import { hasLetterGrades, summarizeGroups } from './gradeSummary.js';
+import { memoizePerCourse } from './memoizePerCourse.js';
 import { summarizeProfessors } from './professors.js';
 import { getCourseTitle } from './summaryText.js';
 import { isTermInRange, listTerms, selectGroupsInRange } from './termRanges.js';
@@ -47,12 +48,23 @@ export function buildCourseComparison(courses, school) {
   }));
 }
 
+/** Returns the whole course's `axis`, A rate `change` and buildTrendSeries results by unit. */
+const getCourseTrend = memoizePerCourse((course, school) => {
+  const axis = buildTrendAxis(course.gradeGroups);
+  const buildSeries = (unit) =>
+    buildTrendSeries(course.gradeGroups, { axis, unit, course, school });
+  return {
+    axis,
+    change: calculateARateChange(course.gradeGroups),
+    seriesByUnit: { term: buildSeries('term'), year: buildSeries('year') },
+  };
+});
+
 /** Returns the `periods` in `range`, newest first, and the `remainder` of the range's summary. */
 export function buildTermListView(course, school, range) {
-  const options = { axis: buildTrendAxis(course.gradeGroups), unit: 'term', course, school };
   const { groups } = selectGroupsInRange(course.gradeGroups, range);
   // All groups are placed, so that a term pooled with one outside the range is not "No record".
-  const { periods } = buildTrendSeries(course.gradeGroups, options);
+  const { periods } = getCourseTrend(course, school).seriesByUnit.term;
   const hasRecordInRange = (period) => hasRecord(period) && isTermInRange(period.label, range);
   return {
     periods: trimPeriods(periods, hasRecordInRange).reverse(),
@@ -69,16 +81,14 @@ export function buildTermListView(course, school, range) {
  * otherwise it is null.
  */
 export function buildTrendView(course, school, { unit, professorId = null }) {
-  const options = { axis: buildTrendAxis(course.gradeGroups), unit, course, school };
-  const groups =
-    professorId === null
-      ? course.gradeGroups
-      : course.gradeGroups.filter((group) => group.instructorId === professorId);
+  const { axis, change, seriesByUnit } = getCourseTrend(course, school);
+  if (professorId === null) return { ...seriesByUnit[unit], change, coursePeriods: null };
+
+  const groups = course.gradeGroups.filter((group) => group.instructorId === professorId);
   return {
-    ...buildTrendSeries(groups, options),
+    ...buildTrendSeries(groups, { axis, unit, course, school }),
     change: calculateARateChange(groups),
-    coursePeriods:
-      professorId === null ? null : buildTrendSeries(course.gradeGroups, options).periods,
+    coursePeriods: seriesByUnit[unit].periods,
   };
 }
 
