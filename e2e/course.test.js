@@ -74,7 +74,7 @@ test('a term range applies to the header, the professors and the comparison', as
 
   await selectRange(page, 'Last 2 years');
 
-  await expectText(page, /graded · Spring 2025 to Fall 2026$/);
+  await expectText(page, /graded · Spring\u00a02025 to Fall\u00a02026$/);
   // The list renders after the header.
   await page.getByText(allTermsEnrollment).waitFor({ state: 'detached' });
   const recentEnrollment = await readEnrollment();

@@ -19,6 +19,11 @@ export function preventWrapping(text) {
   return text.replace(/ /g, '\u00a0');
 }
 
+/** Makes the space before each year non-breaking, so that a term such as "Fall 2025" stays whole. */
+export function keepTermsWhole(text) {
+  return text.replace(/ (?=\d{4}\b)/g, '\u00a0');
+}
+
 /** Joins the truthy parts with a middle dot. */
 export function joinDetails(parts) {
   return parts.filter(Boolean).join(' · ');

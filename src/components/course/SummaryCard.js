@@ -6,6 +6,7 @@ import {
   describeGradedCount,
   describeOtherMarks,
   joinDetails,
+  keepTermsWhole,
 } from '@gradeline/domain/summaryText';
 import { findUnsupportedReason } from '@gradeline/domain/supportedFigures';
 import { memo, startTransition, useMemo, useOptimistic } from 'react';
@@ -41,7 +42,7 @@ function RangeSummaryCard({ course, rangeSummary, range, onChangeRange }) {
         <NameWithTags
           name={joinDetails([
             hasLetters && describeGradedCount(summary),
-            describeCoverage(terms, range),
+            keepTermsWhole(describeCoverage(terms, range)),
           ])}
           summary={summary}
           variant="caption"
