@@ -32,7 +32,6 @@ export function DataSourcesScreen() {
       <TopBar />
       <ScreenList
         data={schools}
-        keyExtractor={(school) => school.id}
         renderRow={(school) => <SchoolSource school={school} />}
         header={
           <>

@@ -1,6 +1,7 @@
 import { FlatList, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useRenderWindow } from '../../hooks/useRenderWindow.js';
 import { createStylesHook, useTheme } from '../../theme/useTheme.js';
 
 import { CardRow } from './Card.js';
@@ -46,10 +47,11 @@ function getIndexKey(_, index) {
 
 /**
  * A virtualized list whose rows form one card, between an optional header and footer. Rows are keyed
- * by index, so that filtering updates them in place. Rows with state need a `keyExtractor`.
+ * by index, so that filtering updates them in place. A row with state needs its own `key`.
  */
 export function ScreenList({ data, renderRow, header, footer, ...flatListProps }) {
   const styles = useStyles();
+  const { windowSize, onScroll, onHeaderLayout } = useRenderWindow();
   return (
     <FlatList
       {...useScrollProps()}
@@ -59,10 +61,17 @@ export function ScreenList({ data, renderRow, header, footer, ...flatListProps }
           {renderRow(item, index)}
         </CardRow>
       )}
-      ListHeaderComponent={header && <View style={[styles.stack, styles.header]}>{header}</View>}
+      ListHeaderComponent={
+        header && (
+          <View style={[styles.stack, styles.header]} onLayout={onHeaderLayout}>
+            {header}
+          </View>
+        )
+      }
       ListFooterComponent={footer && <View style={[styles.stack, styles.footer]}>{footer}</View>}
       keyExtractor={getIndexKey}
-      windowSize={4}
+      windowSize={windowSize}
+      onScroll={onScroll}
       {...flatListProps}
     />
   );

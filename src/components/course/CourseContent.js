@@ -34,10 +34,8 @@ export function CourseContent({ course, view, range, onChangeRange }) {
         ref={listRef}
         ListFooterComponentStyle={tab.footerStyle}
         data={tab.rows}
-        keyExtractor={tab.getRowKey}
         renderRow={tab.renderRow}
         initialNumToRender={INITIAL_ROW_COUNT}
-        windowSize={3}
         header={
           <>
             <CourseTitle course={course} />

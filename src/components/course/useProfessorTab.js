@@ -39,7 +39,6 @@ export function useProfessorTab({ course, range, view, onFocusFilter, onShowTerm
       </>
     ),
     rows: unlisted && !list.isFiltered ? [...list.rows, unlisted] : list.rows,
-    getRowKey: (row) => row.id ?? row.name,
     renderRow: (row) => (
       <ProfessorRow professor={row} selection={canCompare && row !== unlisted ? selection : null} />
     ),

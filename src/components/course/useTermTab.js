@@ -26,8 +26,7 @@ export function useTermTab({ course, range, view, isActive }) {
     label,
     header: hasLetterGrades && <GradeLegend />,
     rows: termList.periods,
-    getRowKey: (period) => period.label,
-    renderRow: (period) => <PeriodRow period={period} />,
+    renderRow: (period) => <PeriodRow key={period.label} period={period} />,
     remainderNote: describeRemainder(termList.remainder, 'term'),
     bottomBar: hasLetterGrades && (
       <BottomBar>

@@ -96,6 +96,25 @@ describe('term range', () => {
     expect(screen.getByText(/^Leaves out 7 students/)).toBeOnTheScreen();
   });
 
+  test("an expanded term's counts do not move to the term that takes its row", async () => {
+    const gradeGroups = [
+      createTermGroup('Fall 2025', { instructorId: 'Okafor', a: 10 }),
+      createTermGroup('Fall 2026', { instructorId: 'Okafor', b: 10 }),
+    ];
+    await openCourse(createCourse({ gradeGroups }));
+    await pressControl('Term range: All terms');
+    await pressControl(/^Custom/, 'radio');
+    await pressControl('Fall 2025');
+    await pressControl('Fall 2025');
+    await pressControl(/^Terms/, 'tab');
+    await pressControl(/^Fall 2025, A rate/);
+
+    await pressControl(/^Term range:/);
+    await pressControl(/^All terms/, 'radio');
+
+    expect(getButton(/^Fall 2026, A rate/)).toBeCollapsed();
+  });
+
   test('a range with no record offers all terms', async () => {
     await openCourse(createCourseByTerm({ 'Fall 2020': { a: 10 } }));
     await pressControl('Term range: All terms');
