@@ -5,10 +5,12 @@ import {
   measureTrendChart,
   openCourseAtSchool,
   openTrend,
+  scrollList,
 } from './support/courseActions.js';
 import { expectText, expectVisible, setUpDevices } from './support/testDevices.js';
 
 const DRAG_STEP_COUNT = 8;
+const SCROLL_DISTANCE = 600;
 
 const openFreshInstall = setUpDevices();
 
@@ -63,6 +65,17 @@ test('the toggle switches between the line and per-term bars', async () => {
 
   await pressControl(page, 'Trend line', 'tab');
   await expectVisible(locateTrendChart(page));
+});
+
+test('scrolling the bars reaches the latest term', async () => {
+  const page = await openCourseTrend('MATH 140', { viewport: SMALL_PHONE_VIEWPORT });
+  await pressControl(page, 'Distribution', 'tab');
+  const latestRow = locateControl(page, /^Fall 2026, A rate/);
+  expect(await latestRow.count()).toBe(0);
+
+  await scrollList(page, SCROLL_DISTANCE);
+
+  await expectVisible(latestRow);
 });
 
 test('a year sums its terms and is marked when it lacks one', async () => {

@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../theme/useTheme.js';
 import { AppText } from '../common/AppText.js';
 
-export function LegendItem({ label, color, variant = 'caption' }) {
+export const LegendItem = memo(function LegendItem({ label, color, variant = 'caption' }) {
   const styles = useStyles();
   return (
     <View style={styles.item}>
@@ -13,7 +14,7 @@ export function LegendItem({ label, color, variant = 'caption' }) {
       </AppText>
     </View>
   );
-}
+});
 
 /** `items` are `{ label, color }`, in the order of the bars or lines. */
 export function Legend({ items }) {

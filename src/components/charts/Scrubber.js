@@ -13,12 +13,12 @@ const STEPS_BY_ACTION = { increment: 1, decrement: -1 };
  * Makes a chart respond to a tap or horizontal drag with `onScrub(x)`, and to a screen reader's
  * adjust gestures with `onStep(1 or -1)`. `onDragChange(isDragging)` and onScrub must be stable.
  */
-export function Scrubber({ label, valueText, onScrub, onDragChange, onStep, children }) {
+export function Scrubber({ testID, label, valueText, onScrub, onDragChange, onStep, children }) {
   const gesture = useMemo(() => {
     const reportPosition = ({ x }) => onScrub(x);
     return Gesture.Race(
       Gesture.Pan()
-        .withTestId('scrub-pan')
+        .withTestId(`${testID}-pan`)
         .runOnJS(true)
         .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
         .failOffsetY([-VERTICAL_FAILURE_DISTANCE, VERTICAL_FAILURE_DISTANCE])
@@ -28,13 +28,9 @@ export function Scrubber({ label, valueText, onScrub, onDragChange, onStep, chil
         })
         .onUpdate(reportPosition)
         .onFinalize(() => onDragChange(false)),
-      Gesture.Tap()
-        .withTestId('scrub-tap')
-        .runOnJS(true)
-        .maxDistance(VERTICAL_FAILURE_DISTANCE)
-        .onStart(reportPosition),
+      Gesture.Tap().runOnJS(true).maxDistance(VERTICAL_FAILURE_DISTANCE).onStart(reportPosition),
     );
-  }, [onScrub, onDragChange]);
+  }, [testID, onScrub, onDragChange]);
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">

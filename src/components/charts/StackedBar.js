@@ -1,4 +1,5 @@
 import { LETTERS, calculateLetterShare } from '@gradeline/domain/gradeCounts';
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
@@ -27,7 +28,7 @@ function layOutSegments(counts) {
  * Draws the A to F shares of `counts` across the available width.
  * Omit `label`, the spoken summary, only inside a control whose own label gives the figures.
  */
-export function StackedBar({ counts, height = 6, label }) {
+export const StackedBar = memo(function StackedBar({ counts, height = 6, label }) {
   const { colors, radii } = useTheme();
   const bar = (
     <Svg width="100%" height={height} aria-hidden>
@@ -49,4 +50,4 @@ export function StackedBar({ counts, height = 6, label }) {
       {bar}
     </View>
   );
-}
+});

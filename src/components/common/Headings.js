@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../theme/useTheme.js';
@@ -7,7 +8,7 @@ import { AppText } from './AppText.js';
 // A longer title, such as a code with a spelled-out department, takes the next smaller size.
 const MAXIMUM_FULL_SIZE_LENGTH = 20;
 
-export function ScreenTitle({ title, subtitle }) {
+export const ScreenTitle = memo(function ScreenTitle({ title, subtitle }) {
   return (
     <View>
       <AppText
@@ -19,7 +20,7 @@ export function ScreenTitle({ title, subtitle }) {
       {subtitle ? <AppText color="secondaryText">{subtitle}</AppText> : null}
     </View>
   );
-}
+});
 
 /** A heading within a screen. `children` is an optional action at its right. */
 export function SectionHeading({ title, children }) {

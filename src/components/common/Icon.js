@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '../../theme/useTheme.js';
@@ -23,7 +24,7 @@ const ICON_PATHS = {
 };
 
 /** `color` is a color value and defaults to the text color. */
-export function Icon({ name, color, size = 22 }) {
+export const Icon = memo(function Icon({ name, color, size = 22 }) {
   const { colors } = useTheme();
   const strokeColor = color ?? colors.text;
   return (
@@ -38,4 +39,4 @@ export function Icon({ name, color, size = 22 }) {
       />
     </Svg>
   );
-}
+});

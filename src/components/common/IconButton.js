@@ -1,10 +1,12 @@
+import { memo } from 'react';
+
 import { createStylesHook } from '../../theme/useTheme.js';
 
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
 
 /** A round 44 pt button. `label` is the accessibility label. `isPlain` removes the surface. */
-export function IconButton({ icon, label, onPress, isPlain = false }) {
+export const IconButton = memo(function IconButton({ icon, label, onPress, isPlain = false }) {
   const styles = useStyles();
   return (
     <Touchable
@@ -16,7 +18,7 @@ export function IconButton({ icon, label, onPress, isPlain = false }) {
       <Icon name={icon} />
     </Touchable>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors, radii, sizes }) => ({
   button: {

@@ -1,11 +1,12 @@
 import { describeChange } from '@gradeline/domain/trendText';
+import { memo } from 'react';
 
 import { createStylesHook } from '../../theme/useTheme.js';
 import { AppText, Caption, Emphasis } from '../common/AppText.js';
 import { Card } from '../common/Card.js';
 
 /** States a result of calculateARateChange. */
-export function ChangeCard({ change }) {
+export const ChangeCard = memo(function ChangeCard({ change }) {
   const { headline, detail } = describeChange(change);
   return (
     <Card accessible style={useStyles().card}>
@@ -15,6 +16,6 @@ export function ChangeCard({ change }) {
       <Caption>{detail}</Caption>
     </Card>
   );
-}
+});
 
 const useStyles = createStylesHook(({ spacing }) => ({ card: { gap: spacing.xs } }));

@@ -83,6 +83,7 @@ export const TrendChart = memo(function TrendChart({ view, unit, professor }) {
         isDragging={isDragging}
       />
       <Scrubber
+        testID={`${unit}-chart`}
         label={spokenSummary}
         valueText={describePeriod(period, coursePeriod)}
         onScrub={scrubTo}

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { launchAtCourse, pressControl } from '../../../testing/appDriver.js';
+import { advanceTime, launchAtCourse, pressControl } from '../../../testing/appDriver.js';
 import { createTermGroup } from '../../../testing/courseFixtures.js';
 import { createCourse, createSchool } from '../../../testing/fixtures.js';
 import { createTestPlatform } from '../../../testing/testPlatform.js';
@@ -40,7 +40,7 @@ test('a drag past the left edge selects the first term and shows its counts', as
   await openTrend();
 
   act(() =>
-    fireGestureHandler(getByGestureTestId('scrub-pan'), [{ x: 300 }, { x: 200 }, { x: -9 }]),
+    fireGestureHandler(getByGestureTestId('term-chart-pan'), [{ x: 300 }, { x: 200 }, { x: -9 }]),
   );
 
   expectSelection('Spring 2025, A rate 100.0%, GPA 4.00, 10 graded');
@@ -90,6 +90,28 @@ test('a distribution row expands to its counts', async () => {
   await pressControl(/^Fall 2025, A rate 0.0%/);
 
   expect(screen.getByLabelText('C, 100.0%, 30 graded')).toBeOnTheScreen();
+});
+
+test('the year bars show the professor who was chosen on the term line', async () => {
+  await openTrend();
+  await advanceTime();
+  await pressControl('Professor: All professors');
+  await pressControl(/^Okafor/, 'radio');
+
+  await pressControl('By year');
+  await pressControl('Distribution', 'tab');
+
+  expect(screen.getByRole('button', { name: /^2026, A rate 50.0%/ })).toBeOnTheScreen();
+});
+
+test('keeps the selected term across a switch to years and back', async () => {
+  await openTrend();
+  await pressControl('Previous term');
+
+  await pressControl('By year');
+  await pressControl('By term');
+
+  expectSelection('Spring 2026, No record');
 });
 
 test('has no GPA panel or figure at a school without GPA', async () => {
