@@ -16,13 +16,14 @@ export function PrerenderedPanel({ isVisible, prerenderDelayMs, children }) {
 
   if (!isMounted) return null;
   return (
-    <View aria-hidden={!isVisible} collapsable={false} style={!isVisible && styles.collapsed}>
+    <View aria-hidden={!isVisible} collapsable={false} style={[styles.panel, !isVisible && styles.collapsed]}>
       {isVisible ? children : deferredChildren}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  panel: { overflow: 'hidden' },
   // On iOS, display: 'none' deletes the native views, and with them a chart's gesture handlers.
-  collapsed: { height: 0, overflow: 'hidden' },
+  collapsed: { height: 0 },
 });

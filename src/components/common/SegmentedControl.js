@@ -1,9 +1,8 @@
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { createStylesHook } from '../../theme/useTheme.js';
 
 import { AppText } from './AppText.js';
-import { Touchable } from './Touchable.js';
 
 /** Switches between views. `options` are `{ value, label }`. */
 export function SegmentedControl({ options, selectedValue, onSelect }) {
@@ -13,14 +12,13 @@ export function SegmentedControl({ options, selectedValue, onSelect }) {
       {options.map(({ value, label }) => {
         const isSelected = value === selectedValue;
         return (
-          <Touchable
+          <Pressable
             key={value}
-            borderless
             role="tab"
             aria-label={label}
             aria-selected={isSelected}
             onPress={() => onSelect(value)}
-            style={styles.segment}
+            style={({ pressed }) => [styles.segment, pressed && styles.pressed]}
           >
             <View style={[styles.pill, isSelected && styles.selectedPill]}>
               <AppText
@@ -31,7 +29,7 @@ export function SegmentedControl({ options, selectedValue, onSelect }) {
                 {label}
               </AppText>
             </View>
-          </Touchable>
+          </Pressable>
         );
       })}
     </View>
@@ -46,6 +44,7 @@ const useStyles = createStylesHook(({ colors, radii, sizes, spacing }) => ({
     backgroundColor: colors.inset,
   },
   segment: { flexGrow: 1, minWidth: '45%', minHeight: sizes.touchTarget, borderRadius: radii.full },
+  pressed: { backgroundColor: colors.pressedOverlay },
   pill: {
     flexGrow: 1,
     justifyContent: 'center',

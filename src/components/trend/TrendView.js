@@ -23,6 +23,8 @@ const MODE_OPTIONS = [
   { value: 'line', label: 'Trend line' },
   { value: 'bars', label: 'Distribution' },
 ];
+// The top bar, title, controls and legend above the first bar.
+const MINIMUM_HEADER_HEIGHT = 280;
 const SCROLL_EVENT_INTERVAL_MS = 16;
 
 export function TrendView({ course }) {
@@ -42,7 +44,7 @@ export function TrendView({ course }) {
     return { term: buildView('term'), year: buildView('year') };
   }, [course, school, professor]);
   const view = viewsByUnit[unit];
-  const { initialRowLimit, rowLimit, onScroll } = useRowLimit(sizes.control);
+  const { initialRowLimit, rowLimit, onScroll } = useRowLimit({ minimumHeaderHeight: MINIMUM_HEADER_HEIGHT, minimumRowHeight: sizes.control });
 
   return (
     <Screen>
