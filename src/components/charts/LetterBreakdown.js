@@ -37,6 +37,7 @@ const useStyles = createStylesHook(({ spacing }) => ({
   columns: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'flex-start',
     justifyContent: 'space-between',
     gap: spacing.sm,
   },

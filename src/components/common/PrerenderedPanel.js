@@ -16,7 +16,11 @@ export function PrerenderedPanel({ isVisible, prerenderDelayMs, children }) {
 
   if (!isMounted) return null;
   return (
-    <View aria-hidden={!isVisible} collapsable={false} style={[styles.panel, !isVisible && styles.collapsed]}>
+    <View
+      aria-hidden={!isVisible}
+      collapsable={false}
+      style={[styles.panel, !isVisible && styles.collapsed]}
+    >
       {isVisible ? children : deferredChildren}
     </View>
   );

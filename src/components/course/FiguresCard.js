@@ -15,7 +15,7 @@ export function FiguresCard({ course, summary, scope, children }) {
   return (
     <Card style={styles.card}>
       <View>
-        <View style={styles.scope}>{scope}</View>
+        {scope ?? <View style={styles.emptyScope} />}
         <HeadlineFigures summary={summary} course={course} />
       </View>
       {summary.gradedCount > 0 && (
@@ -32,5 +32,5 @@ export function FiguresCard({ course, summary, scope, children }) {
 
 const useStyles = createStylesHook(({ sizes, spacing }) => ({
   card: { gap: spacing.md, paddingTop: spacing.xs },
-  scope: { minHeight: sizes.touchTarget },
+  emptyScope: { height: sizes.touchTarget },
 }));

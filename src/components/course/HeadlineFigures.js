@@ -1,5 +1,6 @@
 import { describeBaseline } from '@gradeline/domain/figureExplanations';
 import { FIGURE_LABELS, describeFigureValue } from '@gradeline/domain/supportedFigures';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useDepartments } from '../../hooks/useDocuments.js';
@@ -10,9 +11,22 @@ import { Icon } from '../common/Icon.js';
 
 import { FigureButton } from './FigureButton.js';
 
-function HeadlineFigure({ figureName, summary, course, department, variant, style }) {
+const FigureCaption = memo(function FigureCaption({ figureName, baseline }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  return (
+    <>
+      <View style={styles.caption}>
+        <Caption>{FIGURE_LABELS[figureName]}</Caption>
+        <Icon name="info" size={15} color={colors.secondaryText} />
+      </View>
+      {baseline && <Caption>{baseline}</Caption>}
+    </>
+  );
+});
+
+function HeadlineFigure({ figureName, summary, course, department, variant, style }) {
+  const styles = useStyles();
   const valueText = describeFigureValue(figureName, summary);
   const isSupported = summary[figureName] !== null;
   const baseline = isSupported ? describeBaseline(department) : null;
@@ -34,11 +48,7 @@ function HeadlineFigure({ figureName, summary, course, department, variant, styl
           </AppText>
         )}
       </View>
-      <View style={styles.caption}>
-        <Caption>{FIGURE_LABELS[figureName]}</Caption>
-        <Icon name="info" size={15} color={colors.secondaryText} />
-      </View>
-      {baseline && <Caption>{baseline}</Caption>}
+      <FigureCaption figureName={figureName} baseline={baseline} />
     </FigureButton>
   );
 }

@@ -6,10 +6,10 @@ import { AppText } from '../common/AppText.js';
 import { CaveatTags } from './CaveatTags.js';
 
 /** A line of text followed by the CaveatTags of `summary`. */
-export function NameWithTags({ name, summary, variant = 'bodyStrong', color }) {
+export function NameWithTags({ name, summary, variant = 'bodyStrong', color, style }) {
   const styles = useStyles();
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, style]}>
       <AppText variant={variant} color={color} style={styles.name}>
         {name}
       </AppText>

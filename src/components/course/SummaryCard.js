@@ -10,7 +10,6 @@ import {
 } from '@gradeline/domain/summaryText';
 import { findUnsupportedReason } from '@gradeline/domain/supportedFigures';
 import { memo, startTransition, useMemo, useOptimistic } from 'react';
-import { View } from 'react-native';
 
 import { useSchool } from '../../navigation/SchoolContext.js';
 import { createStylesHook } from '../../theme/useTheme.js';
@@ -38,17 +37,16 @@ function RangeSummaryCard({ course, rangeSummary, range, onChangeRange }) {
 
   const scope = (
     <AdaptiveRow trailing={<RangeButton course={course} range={range} onChange={onChangeRange} />}>
-      <View style={styles.coverage}>
-        <NameWithTags
-          name={joinDetails([
-            hasLetters && describeGradedCount(summary),
-            keepTermsWhole(describeCoverage(terms, range)),
-          ])}
-          summary={summary}
-          variant="caption"
-          color="secondaryText"
-        />
-      </View>
+      <NameWithTags
+        name={joinDetails([
+          hasLetters && describeGradedCount(summary),
+          keepTermsWhole(describeCoverage(terms, range)),
+        ])}
+        summary={summary}
+        variant="caption"
+        color="secondaryText"
+        style={styles.coverage}
+      />
     </AdaptiveRow>
   );
 

@@ -44,7 +44,10 @@ export function TrendView({ course }) {
     return { term: buildView('term'), year: buildView('year') };
   }, [course, school, professor]);
   const view = viewsByUnit[unit];
-  const { initialRowLimit, rowLimit, onScroll } = useRowLimit({ minimumHeaderHeight: MINIMUM_HEADER_HEIGHT, minimumRowHeight: sizes.control });
+  const { initialRowLimit, rowLimit, onScroll } = useRowLimit({
+    minimumHeaderHeight: MINIMUM_HEADER_HEIGHT,
+    minimumRowHeight: sizes.control,
+  });
 
   return (
     <Screen>
