@@ -100,7 +100,13 @@ export function Sheet({ isVisible, ...panelProps }) {
 }
 
 const useStyles = createStylesHook(({ colors, radii, sizes, spacing }) => ({
-  overlay: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.backdrop },
+  overlay: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    backgroundColor: colors.backdrop,
+    // A closing sheet still takes presses, so that a double tap does not reach the screen below.
+    pointerEvents: 'auto',
+  },
   panel: {
     flexShrink: 1,
     width: '100%',
