@@ -8,17 +8,11 @@ const SLOT_LABEL_GETTERS = {
   year: (termLabel) => String(parseTermLabel(termLabel).year),
 };
 
-/** Returns a function from a group to its slot's label, or to null if it spans several slots. */
-function createSlotFinder(groups, unit) {
-  const slotLabelsByTerm = new Map(
-    [...collectTerms(groups)].map((termLabel) => [termLabel, SLOT_LABEL_GETTERS[unit](termLabel)]),
-  );
-  return function findSlot({ coveredTerms }) {
-    const slotLabel = slotLabelsByTerm.get(coveredTerms[0]);
-    if (coveredTerms.length === 1) return slotLabel;
-    const isInOneSlot = coveredTerms.every((label) => slotLabelsByTerm.get(label) === slotLabel);
-    return isInOneSlot ? slotLabel : null;
-  };
+/** Returns the label of the group's slot, or null if it spans several slots. */
+function findSlot({ coveredTerms }, getSlotLabel) {
+  const slotLabel = getSlotLabel(coveredTerms[0]);
+  if (coveredTerms.length === 1) return slotLabel;
+  return coveredTerms.every((label) => getSlotLabel(label) === slotLabel) ? slotLabel : null;
 }
 
 function findGapReason(summary, isPooled, course) {
@@ -45,9 +39,10 @@ function listMissingTerms(yearGroups, year, regularSeasons) {
  * - `missingTerms`: the regular terms that an incomplete year has no letter grades for.
  */
 export function buildTrendSeries(groups, { axis, unit, course, school }) {
-  const groupsBySlot = groupBy(groups, createSlotFinder(groups, unit));
+  const getSlotLabel = SLOT_LABEL_GETTERS[unit];
+  const groupsBySlot = groupBy(groups, (group) => findSlot(group, getSlotLabel));
   const pooledGroups = groupsBySlot.get(null) ?? [];
-  const pooledSlots = new Set([...collectTerms(pooledGroups)].map(SLOT_LABEL_GETTERS[unit]));
+  const pooledSlots = new Set([...collectTerms(pooledGroups)].map(getSlotLabel));
 
   const periods = axis[unit].map(({ label, year }) => {
     const ownGroups = groupsBySlot.get(label) ?? [];
