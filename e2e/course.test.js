@@ -97,3 +97,23 @@ test('four professors at 320 pt keep every label and the legend in view', async 
   expect(await locateGroupedBars(page).locator('rect').count()).toBe(4 * 5);
   expect(await locateGroupedBars(page).evaluate(listClippedLabels)).toEqual([]);
 });
+
+test('a double tap on a range does not select the professor under the sheet', async () => {
+  const page = await openFreshInstall();
+  await openCourseAtSchool(page, 'MATH 140');
+  await pressControl(page, /^Term range:/);
+  const option = locateControl(page, /^Last 5 years,/, 'radio');
+  await page.getByRole('dialog').waitFor();
+  // With animations paused, the sheet is still closing at the second tap on any machine.
+  const session = await page.context().newCDPSession(page);
+  await session.send('Animation.setPlaybackRate', { playbackRate: 0 });
+
+  await option.click();
+  await expectVisible(locateControl(page, 'Term range: Last 5 years'));
+  await page.mouse.down();
+  await page.mouse.up();
+  await session.send('Animation.setPlaybackRate', { playbackRate: 1 });
+
+  await page.getByRole('radiogroup').waitFor({ state: 'detached' });
+  expect(await page.getByRole('checkbox', { checked: true }).count()).toBe(0);
+});
