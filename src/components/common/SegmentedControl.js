@@ -1,38 +1,32 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createStylesHook } from '../../theme/useTheme.js';
 
 import { AppText } from './AppText.js';
+import { TabList } from './TabList.js';
 
 /** Switches between views. `options` are `{ value, label }`. */
 export function SegmentedControl({ options, selectedValue, onSelect }) {
   const styles = useStyles();
   return (
-    <View role="tablist" style={styles.track}>
-      {options.map(({ value, label }) => {
-        const isSelected = value === selectedValue;
-        return (
-          <Pressable
-            key={value}
-            role="tab"
-            aria-label={label}
-            aria-selected={isSelected}
-            onPress={() => onSelect(value)}
-            style={({ pressed }) => [styles.segment, pressed && styles.pressed]}
+    <TabList
+      tabs={options}
+      selectedValue={selectedValue}
+      onSelect={onSelect}
+      style={styles.track}
+      getTabStyle={({ isPressed }) => [styles.segment, isPressed && styles.pressed]}
+      renderLabel={(label, isSelected) => (
+        <View style={[styles.pill, isSelected && styles.selectedPill]}>
+          <AppText
+            variant="captionStrong"
+            color={isSelected ? 'onAccent' : 'secondaryText'}
+            isCentered
           >
-            <View style={[styles.pill, isSelected && styles.selectedPill]}>
-              <AppText
-                variant="captionStrong"
-                color={isSelected ? 'onAccent' : 'secondaryText'}
-                isCentered
-              >
-                {label}
-              </AppText>
-            </View>
-          </Pressable>
-        );
-      })}
-    </View>
+            {label}
+          </AppText>
+        </View>
+      )}
+    />
   );
 }
 

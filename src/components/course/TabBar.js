@@ -1,36 +1,30 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createStylesHook } from '../../theme/useTheme.js';
 import { AppText } from '../common/AppText.js';
+import { TabList } from '../common/TabList.js';
 
 /** Underlined tabs, each `{ value, label }`. */
 export function TabBar({ tabs, selectedValue, onSelect, onLayout }) {
   const styles = useStyles();
   return (
     <View style={styles.bar} onLayout={onLayout}>
-      <View role="tablist" style={styles.tabs}>
-        {tabs.map(({ value, label }) => {
-          const isSelected = value === selectedValue;
-          return (
-            <Pressable
-              key={value}
-              role="tab"
-              aria-label={label}
-              aria-selected={isSelected}
-              onPress={() => onSelect(value)}
-              style={({ pressed }) => [
-                styles.tab,
-                isSelected && styles.selectedTab,
-                pressed && styles.pressed,
-              ]}
-            >
-              <AppText variant="bodyStrong" color={isSelected ? 'text' : 'secondaryText'}>
-                {label}
-              </AppText>
-            </Pressable>
-          );
-        })}
-      </View>
+      <TabList
+        tabs={tabs}
+        selectedValue={selectedValue}
+        onSelect={onSelect}
+        style={styles.tabs}
+        getTabStyle={({ isSelected, isPressed }) => [
+          styles.tab,
+          isSelected && styles.selectedTab,
+          isPressed && styles.pressed,
+        ]}
+        renderLabel={(label, isSelected) => (
+          <AppText variant="bodyStrong" color={isSelected ? 'text' : 'secondaryText'}>
+            {label}
+          </AppText>
+        )}
+      />
     </View>
   );
 }
