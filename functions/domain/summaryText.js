@@ -19,8 +19,8 @@ export function preventWrapping(text) {
   return text.replace(/ /g, '\u00a0');
 }
 
-/** Makes the space before each year non-breaking, so that a term such as "Fall 2025" stays whole. */
-export function keepTermsWhole(text) {
+/** Makes the space before each year non-breaking, so that a term such as "Fall 2025" does not wrap. */
+export function preventTermWrapping(text) {
   return text.replace(/ (?=\d{4}\b)/g, '\u00a0');
 }
 

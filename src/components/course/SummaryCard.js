@@ -6,7 +6,7 @@ import {
   describeGradedCount,
   describeOtherMarks,
   joinDetails,
-  keepTermsWhole,
+  preventTermWrapping,
 } from '@gradeline/domain/summaryText';
 import { findUnsupportedReason } from '@gradeline/domain/supportedFigures';
 import { memo, startTransition, useMemo, useOptimistic } from 'react';
@@ -40,7 +40,7 @@ function RangeSummaryCard({ course, rangeSummary, range, onChangeRange }) {
       <NameWithTags
         name={joinDetails([
           hasLetters && describeGradedCount(summary),
-          keepTermsWhole(describeCoverage(terms, range)),
+          preventTermWrapping(describeCoverage(terms, range)),
         ])}
         summary={summary}
         variant="caption"
